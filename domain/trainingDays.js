@@ -1,0 +1,32 @@
+// A training log holds what is needed to judge the days of a date range:
+// `{ schedule, completedDates, lowReadinessDates, tweaks }`. Both date collections are Sets.
+
+import { isRestAdvised } from './readiness';
+import { getPlannedProtocolId } from './schedule';
+import { getSymptomsOnDate } from './tweaks';
+
+function wasRestRecommended({ lowReadinessDates, tweaks }, date) {
+  if (lowReadinessDates.has(date)) return true;
+  return tweaks.some((tweak) => {
+    const symptoms = getSymptomsOnDate(tweak, date);
+    return symptoms !== null && isRestAdvised(symptoms);
+  });
+}
+
+function getDayStatus(trainingLog, { date, plannedProtocolId, currentDate }) {
+  if (trainingLog.completedDates.has(date)) return 'trained';
+  if (plannedProtocolId === null) return 'unscheduled';
+  if (date > currentDate) return 'planned';
+  if (wasRestRecommended(trainingLog, date)) return 'rested';
+  return date === currentDate ? 'planned' : 'missed';
+}
+
+/**
+ * Returns `{ date, plannedProtocolId, status }`. `status` is 'trained', 'unscheduled', 'planned',
+ * 'rested' (scheduled, but rest was recommended) or 'missed'.
+ */
+export function evaluateTrainingDay(trainingLog, { date, currentDate }) {
+  const plannedProtocolId = getPlannedProtocolId(trainingLog.schedule, date);
+  const status = getDayStatus(trainingLog, { date, plannedProtocolId, currentDate });
+  return { date, plannedProtocolId, status };
+}
