@@ -1,0 +1,50 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ELEVATION, RADIUS } from '../../assets/theme/tokens';
+import { usePalette } from '../../utils/theme';
+import AppText from './AppText';
+import LineArt from './LineArt';
+
+const DRAWING_WIDTH_RATIO = 0.23;
+
+/** A flat colour area with a heading and a LineArt `drawing` beside it. Children use `onBand`. */
+export default function Band({
+  color = 'bandAccent',
+  overline,
+  overlineColor = 'onBand',
+  title,
+  titleVariant = 'display',
+  drawing,
+  style,
+  children,
+  ...viewProps
+}) {
+  const palette = usePalette();
+  const { width } = useWindowDimensions();
+
+  return (
+    <View style={[styles.band, { backgroundColor: palette[color] }, style]} {...viewProps}>
+      <View style={styles.header}>
+        <View style={styles.headings}>
+          {overline && (
+            <AppText variant="overline" color={overlineColor}>
+              {overline}
+            </AppText>
+          )}
+          <AppText variant={titleVariant} color="onBand" role="heading">
+            {title}
+          </AppText>
+        </View>
+        {drawing && (
+          <LineArt drawing={drawing} width={Math.min(width * DRAWING_WIDTH_RATIO, 100)} />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { gap: 10, padding: 20, borderRadius: RADIUS.band, boxShadow: ELEVATION.band },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
+  headings: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,35 @@
+import { t } from '../../utils/i18n';
+import AppText from './AppText';
+import BottomSheet from './BottomSheet';
+import Button from './Button';
+
+/** Asks before an action. It is open while it is mounted. */
+export default function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  isDestructive = false,
+  isBusy = false,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const footer = (
+    <>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} variant="text" onPress={onCancel} />
+    </>
+  );
+  return (
+    <BottomSheet title={title} onClose={onCancel} footer={footer}>
+      <AppText color="textSecondary">{message}</AppText>
+      {children}
+    </BottomSheet>
+  );
+}
