@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+
+export const ServiceContext = createContext(null);
+
+/** Returns the first argument of every service: the adapters and the open `database`. */
+export function useServiceContext() {
+  return useContext(ServiceContext);
+}

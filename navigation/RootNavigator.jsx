@@ -1,0 +1,43 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useEntitlement } from '../hooks/useEntitlement';
+import { useServiceContext } from '../hooks/useServiceContext';
+import { useTrainingData } from '../hooks/useTrainingData';
+import { usePalette } from '../utils/theme';
+import { ROUTES_BY_GATE } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+function selectGate({ hasAccess, baseline }) {
+  if (!hasAccess) return 'paywall';
+  return baseline === null ? 'onboarding' : 'training';
+}
+
+/** One native stack. The entitlement and the baseline decide which screens exist in it. */
+export default function RootNavigator() {
+  const { splash } = useServiceContext();
+  const { hasAccess } = useEntitlement();
+  const { baseline } = useTrainingData();
+  const { background } = usePalette();
+  const gate = selectGate({ hasAccess, baseline });
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+
+  return (
+    <NavigationContainer theme={theme} onReady={() => splash.hide()}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {/* The key closes a screen that exists behind two gates when the gate changes. */}
+        <Stack.Group navigationKey={gate}>
+          {ROUTES_BY_GATE[gate].map((route) => (
+            <Stack.Screen key={route.name} {...route} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+import Screen from '../components/ui/Screen';
+
+export default function BaselineTestScreen({ navigation }) {
+  return <Screen title="BaselineTest" onBack={navigation.goBack} />;
+}

@@ -1,0 +1,5 @@
+import Screen from '../components/ui/Screen';
+
+export default function SessionResultScreen({ navigation }) {
+  return <Screen title="SessionResult" onBack={navigation.goBack} />;
+}

@@ -1,0 +1,5 @@
+import Screen from '../components/ui/Screen';
+
+export default function WhyScreen({ navigation }) {
+  return <Screen title="Why" onBack={navigation.goBack} />;
+}
