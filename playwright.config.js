@@ -1,0 +1,28 @@
+const { defineConfig } = require('@playwright/test');
+const which = require('which');
+
+const STATIC_PREVIEW_PORT = 8087;
+// Set PREVIEW_URL to use a running `npm run dev` in place of the exported preview in dev/dist.
+const { CHROMIUM_PATH, PREVIEW_URL } = process.env;
+
+module.exports = defineConfig({
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL ?? `http://localhost:${STATIC_PREVIEW_PORT}`,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'UTC',
+    launchOptions: { executablePath: CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  webServer: PREVIEW_URL
+    ? undefined
+    : { command: `sirv dev/dist --quiet --port ${STATIC_PREVIEW_PORT}`, port: STATIC_PREVIEW_PORT },
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e', testMatch: '*.spec.js' },
+    { name: 'screenshots', testDir: 'scripts', testMatch: 'captureScreenshots.js' },
+    { name: 'bench', testDir: 'scripts/bench', testMatch: '*.bench.js', timeout: 900_000 },
+  ],
+});
