@@ -3,7 +3,7 @@ const which = require('which');
 
 const STATIC_PREVIEW_PORT = 8087;
 // Set PREVIEW_URL to use a running `npm run dev` in place of the exported preview in dev/dist.
-const { CHROMIUM_PATH, PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 module.exports = defineConfig({
   timeout: 120_000,
@@ -15,7 +15,7 @@ module.exports = defineConfig({
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     timezoneId: 'UTC',
-    launchOptions: { executablePath: CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
   webServer: PREVIEW_URL
     ? undefined
