@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { MAX_FONT_SCALE, SPACING } from '../../assets/theme/tokens';
+import { formatRelativeDate } from '../../utils/formatTime';
+import { t } from '../../utils/i18n';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import IconBadge from '../ui/IconBadge';
+import { describeEntry } from './describeEntry';
+
+/** One record of the history. The first of a day carries that day's heading. */
+export default function HistoryRow({ entry, isFirstOfDay, currentDate, units, onOpen }) {
+  const { badge, title, summary, figure, figureLabel } = describeEntry(entry, units);
+  const dateLabel = formatRelativeDate(entry.date, currentDate);
+
+  return (
+    <View style={styles.item}>
+      {isFirstOfDay && (
+        <AppText variant="overline" color="textSecondary" role="heading" style={styles.heading}>
+          {dateLabel}
+        </AppText>
+      )}
+      <Card
+        label={[title, dateLabel, summary, figureLabel].join('. ')}
+        onPress={() => onOpen(entry)}
+        style={styles.card}
+      >
+        <IconBadge {...badge} />
+        <View style={styles.text}>
+          <AppText variant="bodyBold">{title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {summary}
+          </AppText>
+        </View>
+        <View style={styles.figure}>
+          <AppText variant="heading">{figure}</AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+            style={styles.figureCaption}
+          >
+            {t(`history.figureCaption.${entry.kind}`)}
+          </AppText>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.compact },
+  heading: { paddingVertical: SPACING.compact },
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.gap },
+  text: { flex: 1 },
+  figure: { minWidth: 36, alignItems: 'center' },
+  figureCaption: { marginTop: -3 },
+});
