@@ -4,6 +4,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FONT_ASSETS } from './assets/theme/fonts';
+import ErrorBoundary from './components/data/ErrorBoundary';
 import ToastOutlet from './components/ui/ToastOutlet';
 import { EntitlementProvider } from './hooks/useEntitlement';
 import { ServiceContext } from './hooks/useServiceContext';
@@ -11,6 +12,7 @@ import { useStartup } from './hooks/useStartup';
 import { TrainingDataProvider } from './hooks/useTrainingData';
 import RootNavigator from './navigation/RootNavigator';
 import RecoveryScreen from './screens/RecoveryScreen';
+import RenderErrorScreen from './screens/RenderErrorScreen';
 import { ThemeContext } from './utils/theme';
 import { ToastProvider } from './utils/toast';
 
@@ -35,7 +37,9 @@ export default function App({ adapters }) {
               <ServiceContext value={result.context}>
                 <EntitlementProvider initialCache={result.entitlementCache}>
                   <TrainingDataProvider initialData={result.trainingData}>
-                    <RootNavigator />
+                    <ErrorBoundary Fallback={RenderErrorScreen}>
+                      <RootNavigator />
+                    </ErrorBoundary>
                   </TrainingDataProvider>
                 </EntitlementProvider>
               </ServiceContext>

@@ -1,3 +1,4 @@
+import { LOG_DATE_FIELDS, LOG_TABLE_NAMES } from '../domain/logTables';
 import { ANSWERED_SUGGESTION_TABLE } from './answeredSuggestions';
 import { deleteBaselineDraft } from './baselineDraft';
 import { BASELINE_TEST_TABLE } from './baselineTests';
@@ -36,6 +37,30 @@ export async function selectAllRecords(connection) {
     recordsByTable[table.name] = await selectRecords(connection, table, clause);
   }
   return recordsByTable;
+}
+
+/** Returns the number of records in every training table, keyed by table name. */
+export function selectRecordCounts(connection) {
+  const counts = TRAINING_TABLES.map(({ name }) => `(SELECT count(*) FROM ${name}) AS "${name}"`);
+  return connection.getFirstAsync(`SELECT ${counts.join(', ')}`);
+}
+
+/** Returns the records of one log table, oldest first. */
+export function selectLogRecords(connection, tableName) {
+  const table = TRAINING_TABLES.find(({ name }) => name === tableName);
+  return selectRecords(connection, table, `ORDER BY ${LOG_DATE_FIELDS[tableName]}, id`);
+}
+
+/** Counts the records of all log tables that are dated after `localDate`. */
+export async function countLogRecordsAfter(connection, localDate) {
+  const dateQueries = LOG_TABLE_NAMES.map(
+    (tableName) => `SELECT ${LOG_DATE_FIELDS[tableName]} AS logDate FROM ${tableName}`,
+  );
+  const { recordCount } = await connection.getFirstAsync(
+    `SELECT count(*) AS recordCount FROM (${dateQueries.join(' UNION ALL ')}) WHERE logDate > ?`,
+    [localDate],
+  );
+  return recordCount;
 }
 
 /** Empties every training table and the baseline draft. The entitlement cache stays. */

@@ -1,17 +1,29 @@
 import { useEffect, useState } from 'react';
 import { startApp } from '../services/startup';
 
+async function attemptStartup(adapters) {
+  try {
+    return { result: await startApp(adapters), error: null };
+  } catch (error) {
+    console.warn('startApp failed; RecoveryScreen offers a retry', error);
+    return { result: null, error };
+  }
+}
+
 /** Runs `startApp`. `result` and `error` are both null until it settles. */
 export function useStartup(adapters) {
-  const [attemptCount, setAttemptCount] = useState(1);
   const [outcome, setOutcome] = useState({ result: null, error: null });
 
   useEffect(() => {
-    startApp(adapters).then(
-      (result) => setOutcome({ result, error: null }),
-      (error) => setOutcome({ result: null, error }),
-    );
-  }, [adapters, attemptCount]);
+    attemptStartup(adapters).then(setOutcome);
+  }, [adapters]);
 
-  return { ...outcome, retryStartup: () => setAttemptCount(attemptCount + 1) };
+  /** Resolves to whether the app started. */
+  async function retryStartup() {
+    const nextOutcome = await attemptStartup(adapters);
+    setOutcome(nextOutcome);
+    return nextOutcome.result !== null;
+  }
+
+  return { ...outcome, retryStartup };
 }

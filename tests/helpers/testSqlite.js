@@ -8,7 +8,7 @@ const sqlJsModule = initSqlJs();
  */
 export async function createTestSqlite(fileBytes) {
   const { Database } = await sqlJsModule;
-  const database = new Database(fileBytes);
+  let database = new Database(fileBytes && Uint8Array.from(fileBytes));
   let shouldFail = () => false;
 
   function throwIfFailing(sql) {
@@ -49,9 +49,15 @@ export async function createTestSqlite(fileBytes) {
 
   return {
     openConnection: async () => connection,
+    async deleteDatabase() {
+      database.close();
+      database = new Database();
+    },
     /** Fails each statement for which `predicate(sql)` is true, until the next call. */
     failStatements(predicate) {
       shouldFail = predicate;
     },
+    /** Returns the database file. sql.js reopens it to do so, which resets connection pragmas. */
+    readFileBytes: () => database.export(),
   };
 }
