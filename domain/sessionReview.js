@@ -1,0 +1,42 @@
+import { clampToRange, isNoteValid, VARIABLE_LIMITS } from './limits';
+import { roundLoad } from './loads';
+import { getVariableValue, listAdjustableVariables } from './protocols';
+import { isDifferentFromSetup } from './sessions';
+
+export function countPlannedHangs({ sets, reps }) {
+  return sets * reps;
+}
+
+/** A null number stands for typed text that is invalid. */
+export function areActualResultsValid({ missedHangs, actualLoadKg, note }) {
+  return missedHangs !== null && actualLoadKg !== null && isNoteValid(note);
+}
+
+/** Returns `{ variable, from, to }` for each variable that differs between two protocol states. */
+export function listStateDifferences(previousState, protocolState) {
+  return listAdjustableVariables(protocolState.protocolId)
+    .map((variable) => ({
+      variable,
+      from: getVariableValue(previousState, variable),
+      to: getVariableValue(protocolState, variable),
+    }))
+    .filter(({ from, to }) => from !== to);
+}
+
+/**
+ * Returns the load to offer for the next session, or null, when the session's actual load differed
+ * from its set-up. The offer never overrides a later decision about the load, and never raises the
+ * load while a tweak is active or rest is recommended.
+ */
+export function findActualLoadOffer(
+  { session, protocolState, laterChange },
+  { activeTweaks, restRecommendation },
+) {
+  if (!isDifferentFromSetup(session)) return null;
+  if (laterChange !== null && laterChange.cause !== 'revert') return null;
+
+  const loadKg = roundLoad(clampToRange(session.actualLoadKg, VARIABLE_LIMITS.load));
+  const canIncreaseLoad = activeTweaks.length === 0 && restRecommendation === null;
+  if (loadKg > protocolState.loadKg && !canIncreaseLoad) return null;
+  return loadKg === protocolState.loadKg ? null : loadKg;
+}
