@@ -11,23 +11,31 @@ import { useTrainingData } from './useTrainingData';
  */
 export function useSessionStart() {
   const navigation = useNavigation();
-  const { restRecommendation, lastHardDate, currentDate } = useTrainingData();
+  const { restRecommendation, calendar, currentDate } = useTrainingData();
   const [request, setRequest] = useState(null);
   const isRetestAvailable = !isProtocolHidden('max', restRecommendation);
 
-  function continueRequest({ route, confirmations }) {
-    setRequest(confirmations.length > 0 ? { route, confirmations } : null);
+  // Confirmations describe the day on which they were requested.
+  if (request !== null && request.date !== currentDate) setRequest(null);
+
+  function continueRequest(nextRequest) {
+    const { route, confirmations } = nextRequest;
+    setRequest(confirmations.length > 0 ? nextRequest : null);
     if (confirmations.length === 0) navigation.navigate(route.name, route.params);
   }
 
-  function requestStart(route, isHard) {
-    const facts = { isHard, restRecommendation, lastHardDate, currentDate };
-    continueRequest({ route, confirmations: listStartConfirmations(facts) });
+  function requestStart({ route, isHard, session = null }) {
+    // A second tap can land while the screen slides away.
+    if (!navigation.isFocused()) return;
+    const confirmations = listStartConfirmations({ ...calendar, isHard, restRecommendation });
+    continueRequest({ route, session, confirmations, date: currentDate });
   }
 
   return {
     isRetestAvailable,
     confirmation: request?.confirmations[0] ?? null,
+    /** The argument of the `startSession` call that waits for `confirmation`, or null. */
+    requestedSession: request?.session ?? null,
     cancelStart: () => setRequest(null),
     confirmStart() {
       continueRequest({ ...request, confirmations: request.confirmations.slice(1) });
@@ -35,11 +43,14 @@ export function useSessionStart() {
     /** `plannedDate` is the date of the planned session, or null for an extra session. */
     startSession({ protocolId, plannedDate = null, hasWarmUp = false }) {
       if (isProtocolHidden(protocolId, restRecommendation)) return;
-      const name = hasWarmUp ? 'WarmUp' : 'SessionTimer';
-      requestStart({ name, params: { protocolId, plannedDate } }, isHardProtocol(protocolId));
+      requestStart({
+        route: { name: hasWarmUp ? 'WarmUp' : 'SessionTimer', params: { protocolId, plannedDate } },
+        isHard: isHardProtocol(protocolId),
+        session: { protocolId, plannedDate, hasWarmUp },
+      });
     },
     startRetest() {
-      if (isRetestAvailable) requestStart({ name: 'BaselineTest' }, true);
+      if (isRetestAvailable) requestStart({ route: { name: 'BaselineTest' }, isHard: true });
     },
   };
 }

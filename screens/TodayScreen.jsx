@@ -1,40 +1,147 @@
+import { useState } from 'react';
 import StartConfirmationSheet from '../components/protocols/StartConfirmationSheet';
+import MoveSessionSheet from '../components/schedule/MoveSessionSheet';
+import CheckInCard from '../components/today/CheckInCard';
+import DoneCard from '../components/today/DoneCard';
+import NavigationTiles from '../components/today/NavigationTiles';
+import OverrideOptions from '../components/today/OverrideOptions';
+import PinningScrollView from '../components/today/PinningScrollView';
+import PromptList from '../components/today/PromptList';
+import QuickActions from '../components/today/QuickActions';
+import RestCard from '../components/today/RestCard';
+import SessionCard from '../components/today/SessionCard';
+import StartButtons from '../components/today/StartButtons';
+import StreakCards from '../components/today/StreakCards';
+import TweakBanner from '../components/today/TweakBanner';
+import WeekStrip from '../components/today/WeekStrip';
 import Button from '../components/ui/Button';
 import Screen from '../components/ui/Screen';
+import { createCapacityProposal, listProposals } from '../domain/dailyPlan';
+import { usePromptActions } from '../hooks/usePromptActions';
+import { useSessionMove } from '../hooks/useSessionMove';
 import { useSessionStart } from '../hooks/useSessionStart';
 import { useTrainingData } from '../hooks/useTrainingData';
+import { formatSessionCaption, formatVisibleProtocolName } from '../utils/formatDailyPlan';
+import { formatDate } from '../utils/formatTime';
+import { t } from '../utils/i18n';
 
+/** The root screen: the week, readiness, both streaks, and what to do today. */
 export default function TodayScreen({ navigation }) {
-  const { dailyPlan, unratedSession } = useTrainingData();
+  const { navigate } = navigation;
+  const trainingData = useTrainingData();
+  const { currentDate, dailyPlan, restRecommendation, unratedSession } = trainingData;
+  const { protocolStates, profile, trainingStreak, checkInStreak } = trainingData;
   const sessionStart = useSessionStart();
-  const request = {
-    protocolId: dailyPlan.nextSession?.protocolId,
-    plannedDate: dailyPlan.nextSession?.date,
-  };
-  return (
-    <Screen title="Today">
-      <Button label="Start" onPress={() => sessionStart.startSession(request)} />
-      <Button
-        label="Warm up"
-        onPress={() => sessionStart.startSession({ ...request, hasWarmUp: true })}
+  const sessionMove = useSessionMove();
+  const promptActions = usePromptActions(sessionStart);
+
+  // The choice of the planned session over Capacity lasts for the day on which it was made.
+  const [switchedDate, setSwitchedDate] = useState(null);
+  const isSwitched = switchedDate === currentDate;
+  const proposals = listProposals(dailyPlan);
+  const [proposal, alternative] = isSwitched ? proposals.toReversed() : proposals;
+
+  const openRpeEntry = () => navigate('RpeEntry', { sessionId: unratedSession.id });
+
+  function renderMainActions() {
+    if (dailyPlan.status === 'done' && unratedSession) {
+      return <Button label={t('today.unrated.rate')} onPress={openRpeEntry} />;
+    }
+    if (!proposal) return null;
+    return (
+      <StartButtons
+        onWarmUp={() => sessionStart.startSession({ ...proposal, hasWarmUp: true })}
+        onStart={() => sessionStart.startSession(proposal)}
       />
-      {unratedSession && (
-        <Button
-          label="Rate session"
-          onPress={() => navigation.navigate('RpeEntry', { sessionId: unratedSession.id })}
+    );
+  }
+
+  function renderDailyCard(actionSlot) {
+    if (dailyPlan.status === 'rest') {
+      const overrideRest = () => sessionStart.startSession(createCapacityProposal(dailyPlan));
+      return <RestCard trainingData={trainingData} onOverride={overrideRest} />;
+    }
+    if (dailyPlan.status === 'done') {
+      const openSession = (sessionId) => navigate('SessionDetail', { sessionId });
+      return (
+        <DoneCard trainingData={trainingData} onOpenSession={openSession}>
+          {actionSlot}
+        </DoneCard>
+      );
+    }
+    // No session is in reach when the clock is set to weeks before the first plan.
+    if (!proposal) return null;
+    return (
+      <SessionCard
+        trainingData={trainingData}
+        proposal={proposal}
+        alternative={alternative}
+        onSelectAlternative={() => setSwitchedDate(isSwitched ? null : currentDate)}
+        onOpenSetupGuide={(loadKg) => navigate('SetupGuide', { loadKg })}
+      >
+        {actionSlot}
+      </SessionCard>
+    );
+  }
+
+  return (
+    <Screen title={t('today.title')} detail={formatDate(currentDate)} isScrollable={false}>
+      <PinningScrollView
+        actions={renderMainActions()}
+        caption={proposal && formatSessionCaption(protocolStates[proposal.protocolId], profile)}
+      >
+        {(actionSlot) => (
+          <>
+            {trainingData.activeTweaks.map((tweak) => (
+              <TweakBanner
+                key={tweak.id}
+                tweak={tweak}
+                currentDate={currentDate}
+                onPress={() => navigate('TweakDetail', { tweakId: tweak.id })}
+              />
+            ))}
+            <WeekStrip trainingData={trainingData} onPress={() => navigate('Schedule')} />
+            <CheckInCard
+              checkIn={trainingData.checkIn}
+              isTrainingDay={dailyPlan.status === 'training'}
+              onPress={() => navigate('CheckIn')}
+            />
+            <StreakCards trainingStreak={trainingStreak} checkInStreak={checkInStreak} />
+            <PromptList
+              trainingData={trainingData}
+              actions={promptActions}
+              onRate={openRpeEntry}
+              onMove={sessionMove.beginMove}
+            />
+            {renderDailyCard(actionSlot)}
+            <QuickActions
+              movableSession={dailyPlan.dueSession ?? dailyPlan.nextSession}
+              onMove={sessionMove.beginMove}
+              onLogTweak={() => navigate('TweakEntry')}
+            />
+            <NavigationTiles onOpen={navigate} />
+          </>
+        )}
+      </PinningScrollView>
+
+      <StartConfirmationSheet sessionStart={sessionStart}>
+        {sessionStart.confirmation === 'restOverride' && (
+          <OverrideOptions
+            trainingData={trainingData}
+            session={sessionStart.requestedSession}
+            onChange={sessionStart.startSession}
+          />
+        )}
+      </StartConfirmationSheet>
+      {sessionMove.session && (
+        <MoveSessionSheet
+          sessionMove={sessionMove}
+          sessionName={formatVisibleProtocolName(
+            sessionMove.session.protocolId,
+            restRecommendation,
+          )}
         />
       )}
-      <Button label="Check in" onPress={() => navigation.navigate('CheckIn')} />
-      <Button label="Log a tweak" onPress={() => navigation.navigate('TweakEntry')} />
-      {['Protocols', 'Progress', 'History', 'Settings'].map((name) => (
-        <Button
-          key={name}
-          label={name}
-          variant="secondary"
-          onPress={() => navigation.navigate(name)}
-        />
-      ))}
-      <StartConfirmationSheet sessionStart={sessionStart} />
     </Screen>
   );
 }

@@ -20,21 +20,25 @@ async function readWeek(connection, { currentDate, baseline }) {
   const trainingLog = await readTrainingLog(connection, { startDate, endDate: weekDates.at(-1) });
   const sessions = await selectSessionsFrom(connection, startDate);
 
+  const completedSessions = sessions.filter(({ status }) => status === 'completed');
   const findCompletedSession = (date) =>
-    sessions.findLast(({ localDate, status }) => localDate === date && status === 'completed') ??
-    null;
+    completedSessions.findLast(({ localDate }) => localDate === date) ?? null;
   const hardSessionDates = sessions
     .filter(({ protocolId, completedSets }) => isHardProtocol(protocolId) && completedSets > 0)
     .map((session) => session.localDate);
 
   return {
-    schedule: trainingLog.schedule,
+    calendar: {
+      schedule: trainingLog.schedule,
+      currentDate,
+      completedDates: completedSessions.map((session) => session.localDate),
+      lastHardDate: hardSessionDates.reduce(getLaterDate, baseline.localDate),
+    },
     weekDays: weekDates.map((date) => ({
       ...evaluateTrainingDay(trainingLog, { date, currentDate }),
       completedSession: findCompletedSession(date),
     })),
     completedSession: findCompletedSession(currentDate),
-    lastHardDate: hardSessionDates.reduce(getLaterDate, baseline.localDate),
   };
 }
 
@@ -64,12 +68,7 @@ export async function readTrainingData(connection, currentDate) {
     checkInStreak: await readCheckInStreak(connection, currentDate),
     unratedSession: await readUnratedSession(connection),
     interruption: await readInterruption(connection),
-    dailyPlan: createDailyPlan({
-      ...readiness,
-      schedule: week.schedule,
-      currentDate,
-      hasTrainedToday: week.completedSession !== null,
-    }),
+    dailyPlan: createDailyPlan({ ...readiness, calendar: week.calendar }),
   };
   const suggestion = selectSuggestion(await readSuggestionFacts(connection, trainingData));
   return { ...trainingData, suggestion };

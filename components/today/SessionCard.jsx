@@ -1,0 +1,86 @@
+import { faRightLeft } from '@fortawesome/free-solid-svg-icons/faRightLeft';
+import { StyleSheet } from 'react-native';
+import { PROTOCOL_THEMES } from '../../assets/theme/protocolThemes';
+import { SPACING } from '../../assets/theme/tokens';
+import { calculateSetup } from '../../domain/equipment';
+import { buildTimeline, calculateDurationSec } from '../../domain/timeline';
+import { formatDate, formatDuration } from '../../utils/formatTime';
+import { formatParameterLabels, formatProtocolName } from '../../utils/formatTraining';
+import { formatSetup } from '../../utils/formatWeight';
+import { t } from '../../utils/i18n';
+import SetupLink from '../protocols/SetupLink';
+import AppText from '../ui/AppText';
+import Band from '../ui/Band';
+import Button from '../ui/Button';
+import LineArt from '../ui/LineArt';
+import Row from '../ui/Row';
+import TagList from '../ui/TagList';
+import LoadFigure from './LoadFigure';
+
+function formatOverline({ proposal, protocolState, currentDate }) {
+  const duration = formatDuration(calculateDurationSec(buildTimeline(protocolState)));
+  if (proposal.isSubstitute) return t('today.session.lighter', { duration });
+  if (proposal.plannedDate === currentDate) return t('today.session.due', { duration });
+  return t('today.session.upcoming', { duration, date: formatDate(proposal.plannedDate) });
+}
+
+function formatSwitchLabel({ protocolId, isSubstitute }) {
+  const name = formatProtocolName(protocolId);
+  return t(isSubstitute ? 'today.session.showLighter' : 'today.session.showPlanned', { name });
+}
+
+/**
+ * The session that Start begins, with its actions as children. `proposal` and the optional
+ * `alternative` come from `listProposals`.
+ */
+export default function SessionCard({
+  trainingData,
+  proposal,
+  alternative,
+  onSelectAlternative,
+  onOpenSetupGuide,
+  children,
+}) {
+  const { protocolStates, profile, currentDate, dailyPlan } = trainingData;
+  const protocolState = protocolStates[proposal.protocolId];
+  const { protocolId, loadKg } = protocolState;
+
+  return (
+    <Band
+      color="surfaceInverse"
+      overline={formatOverline({ proposal, protocolState, currentDate })}
+      overlineColor="action"
+      title={formatProtocolName(protocolId)}
+    >
+      <Row style={styles.load}>
+        <LoadFigure loadKg={loadKg} profile={profile} />
+        <LineArt drawing={PROTOCOL_THEMES[protocolId].drawing} width={92} />
+      </Row>
+      <SetupLink
+        sentence={formatSetup(calculateSetup(loadKg, profile), profile.units)}
+        onPress={() => onOpenSetupGuide(loadKg)}
+      />
+      <TagList labels={formatParameterLabels(protocolState)} />
+      {dailyPlan.status === 'dayOff' && (
+        <AppText variant="caption" color="onHeaderMuted">
+          {proposal.isSubstitute ? t('today.session.soreDayOff') : t('today.session.dayOff')}
+        </AppText>
+      )}
+      {children}
+      {alternative && (
+        <Button
+          label={formatSwitchLabel(alternative)}
+          variant="onBandText"
+          icon={faRightLeft}
+          onPress={onSelectAlternative}
+          style={styles.switchButton}
+        />
+      )}
+    </Band>
+  );
+}
+
+const styles = StyleSheet.create({
+  load: { marginTop: -SPACING.gap, marginBottom: -6 },
+  switchButton: { marginTop: -6, marginBottom: -SPACING.gap, paddingHorizontal: 0 },
+});
