@@ -1,0 +1,69 @@
+import { faArrowDown } from '@fortawesome/free-solid-svg-icons/faArrowDown';
+import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faEquals } from '@fortawesome/free-solid-svg-icons/faEquals';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../assets/theme/tokens';
+import { formatChangeCause } from '../../utils/formatSessionOutcome';
+import { formatRelativeDate } from '../../utils/formatTime';
+import { formatChangeSummary, formatVariableValue } from '../../utils/formatTraining';
+import { t } from '../../utils/i18n';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import Icon from '../ui/Icon';
+import IconBadge from '../ui/IconBadge';
+import Row from '../ui/Row';
+
+function getBadge({ from, to }) {
+  if (from === to) return { icon: faEquals, tone: 'neutral' };
+  return to > from ? { icon: faArrowUp, tone: 'success' } : { icon: faArrowDown, tone: 'warning' };
+}
+
+function formatDescription(change, units) {
+  const cause = formatChangeCause(change);
+  if (change.from === change.to) return cause;
+  return t('protocolDetail.valuesAndCause', {
+    from: formatVariableValue(change.variable, change.from, units),
+    to: formatVariableValue(change.variable, change.to, units),
+    cause,
+  });
+}
+
+/** One ProgressionChange with its date and reason. With `onPress` it is a button. */
+export default function ChangeRow({ change, units, currentDate, onPress }) {
+  const summary = formatChangeSummary(change);
+  const date = formatRelativeDate(change.localDate, currentDate);
+  const description = formatDescription(change, units);
+
+  return (
+    <Card label={`${summary}, ${date}. ${description}`} onPress={onPress} style={styles.card}>
+      <IconBadge {...getBadge(change)} />
+      <View style={styles.text}>
+        <Row style={styles.header}>
+          <AppText variant="bodyBold" style={styles.headerText}>
+            {summary}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" style={styles.headerText}>
+            {date}
+          </AppText>
+        </Row>
+        <AppText variant="caption" color="textSecondary">
+          {description}
+        </AppText>
+      </View>
+      {onPress && <Icon icon={faChevronRight} size={14} color="textSecondary" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: SPACING.compact,
+    padding: SPACING.gap,
+  },
+  text: { flex: 1 },
+  header: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  headerText: { flexShrink: 1 },
+});
