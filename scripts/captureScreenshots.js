@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { FONT_FAMILY, MAX_FONT_SCALE, TEXT_STYLES } from '../assets/theme/tokens';
+import { enlargePageText } from '../tests/e2e/largeText';
 import { openState } from '../tests/e2e/preview';
 import { SCREEN_STATES } from '../tests/e2e/states';
 
@@ -16,30 +16,6 @@ const VARIANTS = [
   { name: 'small', colorScheme: 'light', ...SMALL_PHONE },
   { name: 'large-text', colorScheme: 'light', ...SMALL_PHONE, hasLargeText: true },
 ];
-
-const DISPLAY_SCALES_BY_FONT_SIZE = Object.fromEntries(
-  Object.entries(TEXT_STYLES).map(([variant, { fontSize }]) => [fontSize, MAX_FONT_SCALE[variant]]),
-);
-
-/** Runs in the page. A browser has no font scale, so this applies the limits that AppText sets. */
-function enlargeText({ displayFamily, displayScales, textScale }) {
-  const measurements = [...document.querySelectorAll('#root [dir], [aria-modal] [dir]')].map(
-    (element) => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      return {
-        element,
-        fontFamily,
-        fontSize: parseFloat(fontSize),
-        lineHeight: parseFloat(lineHeight),
-      };
-    },
-  );
-  for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
-    const scale = fontFamily.includes(displayFamily) ? (displayScales[fontSize] ?? 1) : textScale;
-    element.style.fontSize = `${fontSize * scale}px`;
-    element.style.lineHeight = `${lineHeight * scale}px`;
-  }
-}
 
 /** Runs in the page. Returns the height of the content that is scrolled out of view. */
 function measureOverflowHeight() {
@@ -63,13 +39,7 @@ for (const { name, colorScheme, viewport, insets, hasLargeText } of VARIANTS) {
         const devTools = await page.context().newCDPSession(page);
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await openState(page, state);
-        if (hasLargeText) {
-          await page.evaluate(enlargeText, {
-            displayFamily: FONT_FAMILY.display,
-            displayScales: DISPLAY_SCALES_BY_FONT_SIZE,
-            textScale: MAX_FONT_SCALE.text,
-          });
-        }
+        if (hasLargeText) await enlargePageText(page);
         await saveScreenshot(page, `${name}/${state.name}.png`);
 
         const overflowHeight = await page.evaluate(measureOverflowHeight);

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
-import { PALETTES } from '../assets/theme/tokens';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { NARROW_SCREEN_WIDTH, PALETTES } from '../assets/theme/tokens';
 
 /** Holds 'light' or 'dark'. App subscribes to the system setting once and provides it here. */
 export const ThemeContext = createContext('light');
@@ -18,4 +18,8 @@ export function createThemedStyles(createStyles) {
   return function useStyles() {
     return stylesByTheme[useContext(ThemeContext)];
   };
+}
+
+export function useIsNarrowScreen() {
+  return useWindowDimensions().width < NARROW_SCREEN_WIDTH;
 }

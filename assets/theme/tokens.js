@@ -37,6 +37,7 @@ export const PALETTES = {
     surfaceMuted: '#EAE5DA',
     surfaceInverse: '#14202A',
     surfaceSelected: '#FFFFFF',
+    illustration: '#EAE5DA',
     border: '#E0DACD',
     textPrimary: '#14202A',
     textSecondary: '#52606A',
@@ -60,6 +61,7 @@ export const PALETTES = {
     surfaceMuted: '#24333F',
     surfaceInverse: '#24333F',
     surfaceSelected: '#41566A',
+    illustration: '#2C3C49',
     border: '#2C3C49',
     textPrimary: '#F4F1EA',
     textSecondary: '#A7B4BD',
@@ -119,6 +121,7 @@ export const MAX_FONT_SCALE = { numeral: 1.1, display: 1.2, title: 1.3, heading:
 
 export const RADIUS = { control: 14, card: 20, band: 28, pill: 999 };
 export const SPACING = { page: 16, gap: 12, compact: 8 };
+export const NARROW_SCREEN_WIDTH = 375;
 export const TARGET_SIZE = { minimum: 48, mainAction: 60 };
 
 export const ELEVATION = {

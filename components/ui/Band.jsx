@@ -1,10 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ELEVATION, RADIUS } from '../../assets/theme/tokens';
-import { usePalette } from '../../utils/theme';
+import { useIsNarrowScreen, usePalette } from '../../utils/theme';
 import AppText from './AppText';
 import LineArt from './LineArt';
 
-const DRAWING_WIDTH_RATIO = 0.23;
+const DRAWING_WIDTH = { narrow: 60, regular: 88 };
 
 /** A flat colour area with a heading and a LineArt `drawing` beside it. Children use `onBand`. */
 export default function Band({
@@ -19,7 +19,7 @@ export default function Band({
   ...viewProps
 }) {
   const palette = usePalette();
-  const { width } = useWindowDimensions();
+  const drawingWidth = useIsNarrowScreen() ? DRAWING_WIDTH.narrow : DRAWING_WIDTH.regular;
 
   return (
     <View style={[styles.band, { backgroundColor: palette[color] }, style]} {...viewProps}>
@@ -34,9 +34,7 @@ export default function Band({
             {title}
           </AppText>
         </View>
-        {drawing && (
-          <LineArt drawing={drawing} width={Math.min(width * DRAWING_WIDTH_RATIO, 100)} />
-        )}
+        {drawing && <LineArt drawing={drawing} width={drawingWidth} />}
       </View>
       {children}
     </View>

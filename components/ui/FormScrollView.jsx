@@ -1,14 +1,26 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { SPACING } from '../../assets/theme/tokens';
 
 // Leaves room under the focused field for its error message.
 const FIELD_MARGIN = 44;
 
-/** A ScrollView that scrolls its focused field into view when the keyboard opens. */
-export default function FormScrollView({ contentStyle, children, ...scrollViewProps }) {
+/**
+ * A ScrollView that scrolls its focused field into view when the keyboard opens. Its `ref` has
+ * `revealView(view)`, which scrolls a descendant View to the top.
+ */
+export default function FormScrollView({ ref, contentStyle, children, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const viewportHeightRef = useRef(0);
+
+  useImperativeHandle(ref, () => ({
+    revealView(view) {
+      view?.measureLayout(contentRef.current, (left, top) => {
+        scrollViewRef.current?.scrollTo({ y: Math.max(top - SPACING.page, 0) });
+      });
+    },
+  }));
 
   function revealFocusedField() {
     const field = TextInput.State.currentlyFocusedInput();

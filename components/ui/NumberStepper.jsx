@@ -6,16 +6,22 @@ import { SPACING, TARGET_SIZE, TEXT_STYLES } from '../../assets/theme/tokens';
 import { clampToRange, isInRange } from '../../domain/limits';
 import { parseDecimal, roundToStep } from '../../domain/units';
 import { t } from '../../utils/i18n';
-import { createThemedStyles } from '../../utils/theme';
+import { createThemedStyles, useIsNarrowScreen } from '../../utils/theme';
 import AppText from './AppText';
 import FieldError from './FieldError';
 import RepeatButton from './RepeatButton';
 
 const MAX_TEXT_LENGTH = 10;
-const CHARACTER_WIDTH = 25;
-const MAX_INPUT_WIDTH = 140;
+// A TextInput does not size itself to its text. These widths are fractions of the font size.
+const INPUT_WIDTH_EM = { character: 0.48, separator: 0.3, max: 2.9 };
 // Removes binary floating-point error from repeated steps.
 const VALUE_PRECISION = 0.01;
+
+function calculateInputWidth(text, fontSize) {
+  const characterCount = text.replace(/[.,]/, '').length;
+  const widthEm = characterCount * INPUT_WIDTH_EM.character + INPUT_WIDTH_EM.separator;
+  return Math.min(widthEm, INPUT_WIDTH_EM.max) * fontSize;
+}
 
 function validateNumber(number, { range, isInteger, example }) {
   if (number === null) return t('field.notANumber', { example });
@@ -38,6 +44,7 @@ export default function NumberStepper({
   formatValue = String,
 }) {
   const styles = useStyles();
+  const { fontSize } = useIsNarrowScreen() ? TEXT_STYLES.display : TEXT_STYLES.numeral;
   const [typedText, setTypedText] = useState(null);
   const [lastValidValue, setLastValidValue] = useState(value ?? range.min);
   if (value !== null && value !== lastValidValue) setLastValidValue(value);
@@ -85,7 +92,7 @@ export default function NumberStepper({
             style={[
               styles.input,
               errorMessage && styles.invalidInput,
-              { width: Math.min(text.length * CHARACTER_WIDTH + 4, MAX_INPUT_WIDTH) },
+              { fontSize, width: calculateInputWidth(text, fontSize) },
             ]}
           />
           {unit && (
@@ -112,9 +119,9 @@ const useStyles = createThemedStyles((palette) => ({
   value: { flexDirection: 'row', alignItems: 'baseline', paddingHorizontal: 2 },
   input: {
     minWidth: TARGET_SIZE.minimum,
+    minHeight: TARGET_SIZE.minimum,
     padding: 0,
     fontFamily: TEXT_STYLES.numeral.fontFamily,
-    fontSize: TEXT_STYLES.numeral.fontSize,
     textAlign: 'center',
     color: palette.textPrimary,
   },

@@ -40,9 +40,7 @@ export default function RepeatButton({ label, icon, isDisabled, onStep }) {
 
 const useStyles = createThemedStyles((palette) => ({
   button: {
-    flexShrink: 1,
     width: TARGET_SIZE.mainAction,
-    minWidth: TARGET_SIZE.minimum,
     height: TARGET_SIZE.mainAction,
     alignItems: 'center',
     justifyContent: 'center',

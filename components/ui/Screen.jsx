@@ -9,7 +9,15 @@ import ScreenHeader from './ScreenHeader';
  * The frame of a screen: header, scrolling content, and a `footer` pinned above the safe area and
  * the keyboard. With `isScrollable={false}` the children fill it and handle their own insets.
  */
-export default function Screen({ title, detail, onBack, footer, isScrollable = true, children }) {
+export default function Screen({
+  title,
+  detail,
+  onBack,
+  footer,
+  isScrollable = true,
+  scrollRef,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = insets.bottom + SPACING.gap;
@@ -23,7 +31,10 @@ export default function Screen({ title, detail, onBack, footer, isScrollable = t
     >
       <ScreenHeader title={title} detail={detail} onBack={onBack} />
       {isScrollable ? (
-        <FormScrollView contentStyle={[styles.content, !footer && { paddingBottom }]}>
+        <FormScrollView
+          ref={scrollRef}
+          contentStyle={[styles.content, !footer && { paddingBottom }]}
+        >
           {children}
         </FormScrollView>
       ) : (

@@ -1,19 +1,30 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../assets/theme/tokens';
 import AppText from './AppText';
 import Card from './Card';
+import Icon from './Icon';
 import IconBadge from './IconBadge';
+import Row from './Row';
 
-/** A row of `{ icon, value, label }` figures. Text that does not fit wraps under its icon. */
+// Below this screen width, a badge and a label do not fit side by side.
+const MIN_BADGE_LAYOUT_WIDTH = 390;
+
+/** A row of two `{ icon, value, label }` figures. */
 export default function StatCards({ stats }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasBadge = width / fontScale >= MIN_BADGE_LAYOUT_WIDTH;
+
   return (
     <View style={styles.row}>
       {stats.map(({ icon, value, label }) => (
-        <Card key={label} style={styles.card}>
-          <IconBadge icon={icon} />
+        <Card key={label} style={[styles.card, hasBadge && styles.badgeCard]}>
+          {hasBadge && <IconBadge icon={icon} />}
           <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.text}>
-            <AppText variant="title">{value}</AppText>
-            <AppText variant="caption" color="textSecondary" style={styles.label}>
+            <Row style={styles.value}>
+              {!hasBadge && <Icon icon={icon} size={20} color="accent" />}
+              <AppText variant="title">{value}</AppText>
+            </Row>
+            <AppText variant="caption" color="textSecondary">
               {label}
             </AppText>
           </View>
@@ -28,13 +39,11 @@ const styles = StyleSheet.create({
   card: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.compact,
-    rowGap: 2,
-    padding: 11,
-    paddingRight: 6,
+    gap: SPACING.compact,
+    paddingVertical: 10,
+    paddingRight: 4,
   },
-  text: { maxWidth: '100%' },
-  label: { marginTop: -3 },
+  badgeCard: { alignItems: 'center', paddingLeft: 11 },
+  text: { flex: 1 },
+  value: { gap: 6, marginBottom: -3 },
 });
