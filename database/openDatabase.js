@@ -5,6 +5,8 @@ import { migrateDatabase } from './migrate';
 export async function openDatabase(sqlite) {
   const connection = await sqlite.openConnection();
   try {
+    // Exclusive locking keeps the WAL index in memory, so data stays readable on a full disk.
+    await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
     await migrateDatabase(connection);
     // `secure_delete` overwrites deleted text, so that a deleted note is not readable in the file.
     await connection.execAsync(

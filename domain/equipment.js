@@ -8,7 +8,7 @@ export function getWeightStepKg({ weightStepKg, units }) {
   return weightStepKg ?? convertToKg(DEFAULT_WEIGHT_STEPS[units], units);
 }
 
-function getSetupMethod(addedKg, assistMethod) {
+export function getSetupMethod(addedKg, assistMethod) {
   if (addedKg === 0) return 'bodyWeight';
   return addedKg > 0 ? 'harness' : assistMethod;
 }

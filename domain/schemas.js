@@ -20,7 +20,11 @@ const defineFieldCheck = (field, predicate, message) =>
   v.forward(v.check(predicate, message), [field]);
 
 const id = defineInteger({ ...COUNTER, min: 1 });
-const timestamp = v.pipe(v.string(), v.isoTimestamp());
+const timestamp = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((text) => Date.parse(text) >= 0, 'must be an ISO timestamp from 1970 on'),
+);
 const protocolId = v.picklist(PROTOCOL_IDS);
 const edgeMm = v.picklist(limits.EDGE_SIZES_MM);
 const bodyWeightKg = defineNumber(limits.BODY_WEIGHT_KG);

@@ -1,7 +1,7 @@
 export const SESSION_STATUSES = ['in_progress', 'completed', 'abandoned'];
 
 // Pounds are entered to 0.1 lb (0.045 kg), so a smaller difference is rounding, not another load.
-const LOAD_TOLERANCE_KG = 0.04;
+export const LOAD_TOLERANCE_KG = 0.04;
 
 export function isAbandonedEarly({ status, completedSets }, { sets }) {
   return status === 'abandoned' && completedSets < sets / 2;

@@ -27,6 +27,7 @@ CREATE TABLE BaselineTest (
   maxPctBW REAL NOT NULL CHECK (maxPctBW > 0),
   repeaterReps INTEGER NOT NULL CHECK (repeaterReps BETWEEN 0 AND 100)
 ) STRICT;
+CREATE INDEX BaselineTest_localDate ON BaselineTest (localDate);
 
 CREATE TABLE BaselineDraft (
   id INTEGER PRIMARY KEY CHECK (id = 1),
@@ -79,6 +80,13 @@ CREATE TABLE Session (
 ) STRICT;
 CREATE INDEX Session_localDate ON Session (localDate, status);
 CREATE INDEX Session_protocolId ON Session (protocolId);
+CREATE INDEX Session_load
+  ON Session (protocolId, json_extract(paramsSnapshot, '$.edgeMm'), actualLoadKg DESC)
+  WHERE status = 'completed' AND missedHangs = 0;
+CREATE INDEX Session_volume
+  ON Session ((completedSets * json_extract(paramsSnapshot, '$.reps') - missedHangs)
+    * json_extract(paramsSnapshot, '$.hangSec') DESC)
+  WHERE status = 'completed';
 CREATE UNIQUE INDEX Session_inProgress ON Session (status) WHERE status = 'in_progress';
 
 CREATE TABLE SessionMove (
