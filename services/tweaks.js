@@ -39,20 +39,22 @@ function modifyTweak({ database, clock }, tweakId, transformTweak) {
   });
 }
 
-/** Stores today's pain. `hasWarningSigns` keeps its stored value when omitted. */
-export function savePainUpdate(context, { tweakId, pain, hasWarningSigns }) {
-  return modifyTweak(context, tweakId, (tweak, date) =>
-    recordWarningSigns(recordPain(tweak, { date, pain }), {
-      date,
-      hasWarningSigns: hasWarningSigns ?? tweak.hasWarningSigns,
-    }),
-  );
+/**
+ * Stores any of a tweak's `hand`, `finger`, `location` and `note`, and today's `pain` and
+ * `hasWarningSigns`. It changes no load.
+ */
+export function editTweak(context, { tweakId, pain, hasWarningSigns, ...fields }) {
+  return modifyTweak(context, tweakId, (storedTweak, date) => {
+    let tweak = { ...storedTweak, ...fields };
+    if (pain !== undefined) tweak = recordPain(tweak, { date, pain });
+    if (hasWarningSigns !== undefined) tweak = recordWarningSigns(tweak, { date, hasWarningSigns });
+    return tweak;
+  });
 }
 
-export function editTweak(context, { tweakId, hand, finger, location, note, hasWarningSigns }) {
-  return modifyTweak(context, tweakId, (tweak, date) =>
-    recordWarningSigns({ ...tweak, hand, finger, location, note }, { date, hasWarningSigns }),
-  );
+/** A second pain value on a date replaces the first. */
+export function savePainUpdate(context, { tweakId, pain, hasWarningSigns }) {
+  return editTweak(context, { tweakId, pain, hasWarningSigns });
 }
 
 export function resolveTweak(context, { tweakId }) {

@@ -7,7 +7,7 @@ import { saveCheckIn } from '../../services/checkIns';
 import { getCurrentTime } from '../../services/currentTime';
 import { saveProfile } from '../../services/profile';
 import { beginSession, saveCompletedSets } from '../../services/sessions';
-import { resolveTweak, savePainUpdate } from '../../services/tweaks';
+import { editTweak, resolveTweak } from '../../services/tweaks';
 import {
   createSamplePlan,
   logSampleTweak,
@@ -62,7 +62,7 @@ export const SCENARIOS = {
   'active-tweak': async (context) => {
     await createSamplePlan(context);
     const tweakId = await logSampleTweak(shiftContext(context, -2), { pain: 6 });
-    await savePainUpdate(shiftContext(context, -1), { tweakId, pain: 5 });
+    await editTweak(shiftContext(context, -1), { tweakId, pain: 5 });
   },
   'warning-signs': async (context) => {
     await createSamplePlan(context);
