@@ -3,12 +3,16 @@ import {
   selectBaselineDraft,
   upsertBaselineDraft,
 } from '../database/baselineDraft';
-import { deleteBaselineTest, insertBaselineTest } from '../database/baselineTests';
+import {
+  deleteBaselineTest,
+  insertBaselineTest,
+  selectBaselineTests,
+} from '../database/baselineTests';
 import { insertActivePlan, selectActivePlan } from '../database/plans';
 import { updateProfile } from '../database/profile';
 import { selectProtocolStates, upsertProtocolState } from '../database/protocolStates';
+import { calculateHangPercent } from '../domain/baselineTest';
 import { addDays } from '../domain/dates';
-import { calculatePercentOfBodyWeight, calculateTotalLoad } from '../domain/loads';
 import { listRetestUpdates } from '../domain/progression';
 import { createProtocolStates, PROTOCOL_IDS } from '../domain/protocols';
 import { DEFAULT_WEEKLY_SCHEDULE } from '../domain/schedule';
@@ -40,13 +44,12 @@ export function saveBaselineTest({ database, clock }, input) {
 
   return database.write(async (connection) => {
     const { bodyWeightKg } = await updateProfile(connection, profileChanges);
-    const totalKg = calculateTotalLoad(maxAddedKg, bodyWeightKg);
     const baseline = await insertBaselineTest(connection, {
       ...time,
       bodyWeightKg,
       edgeMm,
       maxAddedKg,
-      maxPctBW: calculatePercentOfBodyWeight(totalKg, bodyWeightKg),
+      maxPctBW: calculateHangPercent(maxAddedKg, bodyWeightKg),
       repeaterReps,
     });
 
@@ -63,6 +66,15 @@ export function saveBaselineTest({ database, clock }, input) {
     });
     await deleteBaselineDraft(connection);
     return baseline;
+  });
+}
+
+/** Returns `{ baseline, previousBaseline }`, each null where there is no such test. */
+export function loadBaselineDetail({ database }, { baselineId }) {
+  return database.read(async (connection) => {
+    const baselines = await selectBaselineTests(connection);
+    const index = baselines.findIndex(({ id }) => id === baselineId);
+    return { baseline: baselines[index] ?? null, previousBaseline: baselines[index - 1] ?? null };
   });
 }
 

@@ -1,0 +1,27 @@
+import { t } from '../../utils/i18n';
+import AppText from '../ui/AppText';
+import BottomSheet from '../ui/BottomSheet';
+import Button from '../ui/Button';
+
+/** Asks what happens to the finished attempts when the climber leaves a test. */
+export default function LeaveTestSheet({ isRetest, isDiscarding, onLeave, onDiscard, onCancel }) {
+  const footer = (
+    <>
+      <Button label={t('baselineTest.leave.keep')} onPress={onLeave} />
+      <Button
+        label={t('baselineTest.leave.discard')}
+        variant="dangerText"
+        isBusy={isDiscarding}
+        onPress={onDiscard}
+      />
+      <Button label={t('baselineTest.leave.cancel')} variant="text" onPress={onCancel} />
+    </>
+  );
+  return (
+    <BottomSheet title={t('baselineTest.leave.title')} onClose={onCancel} footer={footer}>
+      <AppText color="textSecondary">
+        {t(isRetest ? 'baselineTest.leave.retestMessage' : 'baselineTest.leave.message')}
+      </AppText>
+    </BottomSheet>
+  );
+}

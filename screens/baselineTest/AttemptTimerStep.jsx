@@ -1,0 +1,38 @@
+import TimerView from '../../components/timer/TimerView';
+import {
+  ATTEMPT_TIMING,
+  getAttemptSetup,
+  MAX_ATTEMPT_COUNT,
+  selectTestEdge,
+} from '../../domain/baselineTest';
+import { buildTimeline } from '../../domain/timeline';
+import { useTimer } from '../../hooks/useTimer';
+import { formatEdge } from '../../utils/formatTraining';
+import { formatSetup } from '../../utils/formatWeight';
+import { t } from '../../utils/i18n';
+
+const TIMELINE = buildTimeline(ATTEMPT_TIMING);
+
+/** Times one attempt. Stopping before the hang begins does not use an attempt up. */
+export default function AttemptTimerStep({ test }) {
+  const { draft, profile } = test;
+  const timer = useTimer(TIMELINE, {
+    onEnd({ hasBegunHang }) {
+      if (hasBegunHang) test.finishHang({ step: 'attemptResult' });
+      else test.openStep('attemptSetup');
+    },
+  });
+  const position = { number: draft.attempts.length + 1, max: MAX_ATTEMPT_COUNT };
+
+  return (
+    <TimerView
+      timer={timer}
+      leftLabel={t('baselineTest.attemptTimer.position', position)}
+      rightLabel={formatEdge(selectTestEdge(profile.edgesMm))}
+      headline={formatSetup(getAttemptSetup(draft.addedKg, profile), profile.units)}
+      caption={t('baselineTest.attemptTimer.caption')}
+      tapAction="stop"
+      hasProgressBar={false}
+    />
+  );
+}
