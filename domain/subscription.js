@@ -18,3 +18,26 @@ export function isCacheActive(cache, timestampMs) {
   if (!cache?.active) return false;
   return cache.expiresAt === null || Date.parse(cache.expiresAt) >= timestampMs;
 }
+
+/** Returns 'monthly' or 'yearly', or null for an unknown `productId`. */
+export function getProductPeriod(productId) {
+  return Object.keys(PRODUCT_IDS).find((period) => PRODUCT_IDS[period] === productId) ?? null;
+}
+
+/**
+ * Returns what the Paywall shows: 'loading', 'restricted', 'unverified', 'offersFailed' or 'offers'.
+ * Offers wait for an inactive result, new or cached, so that no subscriber is asked to buy again.
+ */
+export function getPaywallStatus({ entitlement, checkStatus, offersStatus }) {
+  if (checkStatus === 'checking') return 'loading';
+  if (offersStatus === 'refused') return 'restricted';
+  if (entitlement === null || entitlement.active) return 'unverified';
+  if (offersStatus === 'loading') return 'loading';
+  return offersStatus === 'loaded' ? 'offers' : 'offersFailed';
+}
+
+/** A store may report no product once it has expired, but training data proves a past subscription. */
+export function hasSubscriptionEnded({ entitlement, hasTrainingData }) {
+  if (entitlement === null || entitlement.active) return false;
+  return hasTrainingData || entitlement.productId !== null;
+}

@@ -1,1 +1,76 @@
-export default [];
+import { pressButton, pressControl } from '../preview';
+
+const FRESH_INSTALL = { scenario: 'fresh-install' };
+const EXPIRED = { scenario: 'training-day', entitlement: 'expired' };
+
+const startTrial = (page) => pressButton(page, 'Start 3-day free trial');
+
+/** Stops the clock `elapsedMs` into the store check, so that the timeout cannot end the state. */
+async function pauseStoreCheck(page, elapsedMs) {
+  await page.getByRole('button', { name: 'Restore' }).waitFor();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + elapsedMs);
+}
+
+export default [
+  { name: 'paywall-trial', options: FRESH_INSTALL, expectedText: 'Start 3-day free trial' },
+  {
+    name: 'paywall-monthly',
+    options: FRESH_INSTALL,
+    prepareState: (page) => pressControl(page, 'radio', /^Monthly/),
+    expectedText: '$5.99 a month, starting today.',
+  },
+  {
+    name: 'paywall-slow',
+    options: { ...FRESH_INSTALL, entitlement: 'slow' },
+    prepareState: (page) => pauseStoreCheck(page, 3500),
+    expectedText: 'The store is slow to answer',
+  },
+  {
+    name: 'paywall-offline',
+    options: { ...FRESH_INSTALL, entitlement: 'offline' },
+    expectedText: 'Connect once to verify your subscription.',
+  },
+  {
+    name: 'paywall-buying',
+    options: { ...FRESH_INSTALL, storeDelayMs: 600_000 },
+    prepareState: startTrial,
+    expectedText: 'Waiting for the store',
+  },
+  {
+    name: 'paywall-cancelled',
+    options: { ...FRESH_INSTALL, storeRejection: 'cancelled' },
+    prepareState: startTrial,
+    expectedText: 'Purchase cancelled',
+  },
+  {
+    name: 'paywall-refused',
+    options: { ...FRESH_INSTALL, storeRejection: 'refused' },
+    prepareState: startTrial,
+    expectedText: 'The purchase did not go through',
+  },
+  {
+    name: 'paywall-pending',
+    options: { ...FRESH_INSTALL, storeRejection: 'pending' },
+    prepareState: startTrial,
+    expectedText: 'Your payment is waiting for approval',
+  },
+  {
+    name: 'paywall-nothing-to-restore',
+    options: FRESH_INSTALL,
+    prepareState: (page) => pressButton(page, 'Restore'),
+    expectedText: 'Nothing to restore',
+  },
+  { name: 'paywall-expired', options: EXPIRED, expectedText: 'starting today' },
+  {
+    name: 'legal-terms',
+    options: FRESH_INSTALL,
+    prepareState: (page) => pressButton(page, 'Terms'),
+    expectedText: 'What you agree to',
+  },
+  {
+    name: 'legal-privacy',
+    options: FRESH_INSTALL,
+    prepareState: (page) => pressButton(page, 'Privacy'),
+    expectedText: 'We collect nothing',
+  },
+];

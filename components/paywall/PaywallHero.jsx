@@ -1,0 +1,79 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RADIUS, SPACING } from '../../assets/theme/tokens';
+import { t } from '../../utils/i18n';
+import { createThemedStyles } from '../../utils/theme';
+import AppText from '../ui/AppText';
+import Icon from '../ui/Icon';
+import LineArt from '../ui/LineArt';
+import Row from '../ui/Row';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+const DRAWING_ASPECT_RATIO = 1.5;
+const DRAWING_WIDTH = { min: 96, max: 250, corner: 72 };
+
+/** The Paywall's headline and benefits. The drawing takes only the height that the offers leave. */
+export default function PaywallHero({ title, benefits }) {
+  const styles = useStyles();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const [freeHeight, setFreeHeight] = useState(0);
+  const drawingWidth = Math.min(freeHeight * DRAWING_ASPECT_RATIO, DRAWING_WIDTH.max);
+  const hasLargeDrawing = drawingWidth >= DRAWING_WIDTH.min;
+
+  return (
+    <View style={[styles.hero, isCompact && styles.compactHero]}>
+      <View
+        style={styles.freeSpace}
+        onLayout={(event) => setFreeHeight(event.nativeEvent.layout.height)}
+      >
+        <View style={[StyleSheet.absoluteFill, styles.largeDrawing]}>
+          {hasLargeDrawing && <LineArt drawing="hangboard" width={drawingWidth} />}
+        </View>
+      </View>
+      <Row style={styles.header}>
+        <View style={styles.text}>
+          <AppText variant="overline" color="action">
+            {t('common.appName')}
+          </AppText>
+          <AppText variant={isCompact ? 'title' : 'display'} color="onBand" role="heading">
+            {title}
+          </AppText>
+        </View>
+        {/* The fixed width keeps the title's line breaks, and so `freeHeight`, stable. */}
+        {isCompact && (
+          <View style={styles.cornerDrawing}>
+            {!hasLargeDrawing && <LineArt drawing="hangboard" width={DRAWING_WIDTH.corner} />}
+          </View>
+        )}
+      </Row>
+      {benefits.map((benefit) => (
+        <Row key={benefit} style={styles.benefit}>
+          <Icon icon={faCheck} size={15} color="action" />
+          <AppText variant={isCompact ? 'caption' : 'body'} color="onBand" style={styles.text}>
+            {benefit}
+          </AppText>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  hero: {
+    flexGrow: 1,
+    gap: 5,
+    paddingHorizontal: 20,
+    paddingBottom: 20,
+    borderBottomLeftRadius: RADIUS.band,
+    borderBottomRightRadius: RADIUS.band,
+    backgroundColor: palette.header,
+  },
+  compactHero: { gap: 2, paddingBottom: SPACING.gap },
+  freeSpace: { flexGrow: 1 },
+  largeDrawing: { alignItems: 'center', justifyContent: 'center' },
+  cornerDrawing: { width: DRAWING_WIDTH.corner },
+  header: { gap: 0, marginBottom: 2 },
+  benefit: { gap: SPACING.compact },
+  text: { flex: 1 },
+}));
