@@ -1,11 +1,17 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useEntitlement } from '../hooks/useEntitlement';
+import { useReminderSync } from '../hooks/useReminderSync';
 import { useServiceContext } from '../hooks/useServiceContext';
 import { useTrainingData } from '../hooks/useTrainingData';
 import { usePalette } from '../utils/theme';
 import { ROUTES_BY_GATE } from './routes';
+import { useReminderTap } from './useReminderTap';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,9 +33,22 @@ export default function RootNavigator() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
+  const navigationRef = useNavigationContainerRef();
+  const handlePendingTap = useReminderTap(navigationRef);
+  useReminderSync();
+
+  function handleReady() {
+    handlePendingTap();
+    splash.hide();
+  }
 
   return (
-    <NavigationContainer theme={theme} onReady={() => splash.hide()}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={handleReady}
+      onStateChange={handlePendingTap}
+    >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {/* The key closes a screen that exists behind two gates when the gate changes. */}
         <Stack.Group navigationKey={gate}>
