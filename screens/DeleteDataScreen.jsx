@@ -12,15 +12,18 @@ import Notice from '../components/ui/Notice';
 import Screen from '../components/ui/Screen';
 import { useEntitlement } from '../hooks/useEntitlement';
 import { useScreenQuery } from '../hooks/useScreenQuery';
+import { useSystemSettings } from '../hooks/useSystemSettings';
 import { useWriteAction } from '../hooks/useWriteAction';
 import { loadRecordCounts } from '../services/backup';
 import { deleteAllData } from '../services/dataDeletion';
+import { getStoreName } from '../utils/formatStore';
 import { t } from '../utils/i18n';
 import { useShowToast } from '../utils/toast';
 
 /** Deletes all data after a confirmation. It is also reachable without a subscription. */
 export default function DeleteDataScreen({ navigation }) {
-  const { hasAccess, resetEntitlement } = useEntitlement();
+  const { hasAccess, entitlement, resetEntitlement } = useEntitlement();
+  const { openSubscriptionSettings } = useSystemSettings();
   const { data: counts } = useScreenQuery(loadRecordCounts);
   const deleteAction = useWriteAction(deleteAllData, { isSingleUse: true });
   const showToast = useShowToast();
@@ -65,12 +68,13 @@ export default function DeleteDataScreen({ navigation }) {
         tone="warning"
         icon={faCreditCard}
         title={t('deleteData.billingTitle')}
-        message={t('deleteData.billingMessage')}
+        message={t('deleteData.billingMessage', { store: getStoreName() })}
+        onPress={() => openSubscriptionSettings(entitlement?.productId)}
       />
       {isConfirming && (
         <ConfirmSheet
           title={t('deleteData.confirmTitle')}
-          message={t('deleteData.confirmMessage')}
+          message={t('deleteData.confirmMessage', { store: getStoreName() })}
           confirmLabel={t('deleteData.confirm')}
           cancelLabel={t('deleteData.cancel')}
           isDestructive

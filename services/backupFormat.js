@@ -34,11 +34,12 @@ function decodeText(bytes) {
 /** Returns the BackupError code for trimmed text that is not JSON. */
 function classifyInvalidJson(text) {
   if (text === '') return 'empty';
-  const isUnclosedObject = text.startsWith('{') && !text.endsWith('}');
-  if (isUnclosedObject || text.includes(`"${BACKUP_FORMAT}"`)) return 'truncated';
+  const isObject = text.startsWith('{');
+  const countCharacter = (character) => text.split(character).length - 1;
+  if (isObject && countCharacter('{') > countCharacter('}')) return 'truncated';
+  if (text.includes(`"${BACKUP_FORMAT}"`)) return 'invalidSyntax';
   const [firstRow] = parseCsv(text.slice(0, CSV_SAMPLE_LENGTH)).data;
-  const isCsv = !text.startsWith('{') && firstRow.length >= MIN_CSV_COLUMN_COUNT;
-  return isCsv ? 'csv' : 'otherFormat';
+  return !isObject && firstRow.length >= MIN_CSV_COLUMN_COUNT ? 'csv' : 'otherFormat';
 }
 
 function parseJson(text) {

@@ -2,8 +2,7 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 import { LOG_TABLE_NAMES } from '../../domain/logTables';
 import { indexByProtocolId, PROTOCOL_IDS } from '../../domain/protocols';
 import { formatBackupDate, formatRecordCount } from '../../utils/formatBackup';
-import { formatProtocolName } from '../../utils/formatTraining';
-import { formatTotalLoad, formatWeight } from '../../utils/formatWeight';
+import { formatLoad, formatWeight } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import AppText from '../ui/AppText';
 import Band from '../ui/Band';
@@ -64,8 +63,8 @@ export default function BackupPreview({ backup, hasPlan }) {
         {PROTOCOL_IDS.map((protocolId) => (
           <ValueRow
             key={protocolId}
-            label={formatProtocolName(protocolId)}
-            value={formatTotalLoad(protocolStates[protocolId].loadKg, units)}
+            label={t(`protocol.shortName.${protocolId}`)}
+            value={formatLoad(protocolStates[protocolId].loadKg, { bodyWeightKg, units })}
           />
         ))}
       </Card>
