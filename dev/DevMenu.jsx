@@ -20,6 +20,7 @@ const OPTION_VALUES = {
   storeDelayMs: ['0', '600', '5000', '15000'],
   notifications: ['granted', 'denied'],
   databaseFault: DATABASE_FAULTS,
+  renderFault: ['none', 'time-picker'],
   scenario: Object.keys(SCENARIOS),
 };
 

@@ -31,6 +31,7 @@ const DEFAULT_OPTIONS = {
   storeRejection: 'none',
   notifications: 'granted',
   databaseFault: 'none',
+  renderFault: 'none',
   dayOffset: '0',
   menu: 'visible',
 };
@@ -43,6 +44,10 @@ const BROWSER_ADAPTERS = {
   keepAwake: browserKeepAwake,
   TimePicker: BrowserTimePicker,
 };
+
+function FaultyTimePicker() {
+  throw new Error('simulated fault: TimePicker failed to render');
+}
 
 /** Launch options are strings, because the browser preview takes them from its query string. */
 export function getInitialOptions() {
@@ -61,6 +66,7 @@ export async function prepareLaunch(options) {
 
   return {
     ...(IS_BROWSER ? BROWSER_ADAPTERS : PHONE_ADAPTERS),
+    ...(options.renderFault === 'time-picker' && { TimePicker: FaultyTimePicker }),
     audio,
     clock,
     identifiers,

@@ -23,6 +23,7 @@ import SettingsScreen from '../screens/SettingsScreen';
 import SetupGuideScreen from '../screens/SetupGuideScreen';
 import TodayScreen from '../screens/TodayScreen';
 import TweakDetailScreen from '../screens/TweakDetailScreen';
+import TweakEditScreen from '../screens/TweakEditScreen';
 import TweakEntryScreen from '../screens/TweakEntryScreen';
 import WarmUpScreen from '../screens/WarmUpScreen';
 import WhyScreen from '../screens/WhyScreen';
@@ -49,6 +50,7 @@ export const ROUTES_BY_GATE = {
     { name: 'CheckIn', component: CheckInScreen },
     { name: 'TweakEntry', component: TweakEntryScreen },
     { name: 'TweakDetail', component: TweakDetailScreen },
+    { name: 'TweakEdit', component: TweakEditScreen },
     { name: 'WarmUp', component: WarmUpScreen, options: NO_SWIPE_BACK },
     { name: 'SessionTimer', component: SessionTimerScreen, options: NO_SWIPE_BACK },
     { name: 'RpeEntry', component: RpeEntryScreen, options: NO_SWIPE_BACK },
