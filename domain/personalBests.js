@@ -2,7 +2,7 @@
 // the total in kg, and for 'volume' the seconds on the edge; both also have a `protocolId`. For
 // 'baseline' it is the percentage of body weight.
 
-import { calculateVolumeSec } from './sessions';
+import { calculateVolumeSec, LOAD_TOLERANCE_KG } from './sessions';
 
 function createSessionBest(session, { kind, value }) {
   const { id: recordId, protocolId, localDate, paramsSnapshot } = session;
@@ -35,7 +35,7 @@ export function listBaselineBests(baselineTests) {
 export function listNewBests(session, { heaviestSession, highestVolumeSession }) {
   const bests = [];
   const isLoadComparable = heaviestSession !== null && session.missedHangs === 0;
-  if (isLoadComparable && session.actualLoadKg > heaviestSession.actualLoadKg) {
+  if (isLoadComparable && session.actualLoadKg - heaviestSession.actualLoadKg > LOAD_TOLERANCE_KG) {
     bests.push(createLoadBest(session));
   }
   if (calculateVolumeSec(session) > calculateVolumeSec(highestVolumeSession)) {

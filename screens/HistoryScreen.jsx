@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../assets/theme/tokens';
 import EmptyHistory from '../components/history/EmptyHistory';
 import HistoryList from '../components/history/HistoryList';
@@ -12,7 +12,7 @@ import { useTrainingData } from '../hooks/useTrainingData';
 import { HISTORY_FILTERS } from '../services/history';
 import { t } from '../utils/i18n';
 
-const ENTRY_ROUTES_BY_FILTER = { checkIns: 'CheckIn', tweaks: 'TweakEntry' };
+const FORM_ROUTES_BY_FILTER = { checkIns: 'CheckIn', tweaks: 'TweakEntry' };
 
 /** Every session, baseline test, check-in and tweak, newest first. */
 export default function HistoryScreen({ navigation }) {
@@ -21,21 +21,38 @@ export default function HistoryScreen({ navigation }) {
   const history = useHistory(filter);
   const openRecord = useOpenRecord();
 
-  function renderFooter({ entries, nextEndDate, filter: loadedFilter }) {
+  function renderFooter({ entries, nextEndDate }) {
     if (nextEndDate !== null) {
       const query = { hasFailed: history.hasNextPageFailed, retryQuery: history.loadNextPage };
       return <QueryFallback query={query} />;
     }
-    const entryRoute = ENTRY_ROUTES_BY_FILTER[loadedFilter];
-    if (entryRoute) {
-      if (entries.length > 0) return null;
+    // A list of sessions always has a baseline test, so its empty state stands under that.
+    const kinds = new Set(entries.map(({ kind }) => kind));
+    if (kinds.has('session') || !kinds.has('baseline')) return null;
+    return <EmptyHistory filter="sessions" onAction={navigation.popToTop} />;
+  }
+
+  function renderEntries(data) {
+    if (data.entries.length === 0 && data.nextEndDate === null) {
+      const openForm = () => navigation.navigate(FORM_ROUTES_BY_FILTER[data.filter]);
       return (
-        <EmptyHistory filter={loadedFilter} onAction={() => navigation.navigate(entryRoute)} />
+        <ScrollView contentContainerStyle={styles.empty}>
+          <EmptyHistory filter={data.filter} onAction={openForm} />
+        </ScrollView>
       );
     }
-    // The other filters always list the baseline test, so their empty state stands under it.
-    if (entries.some(({ kind }) => kind === 'session')) return null;
-    return <EmptyHistory filter="sessions" onAction={navigation.popToTop} />;
+    return (
+      <HistoryList
+        // Each filter starts at the top of its own list.
+        key={data.filter}
+        entries={data.entries}
+        currentDate={currentDate}
+        units={profile.units}
+        footer={renderFooter(data)}
+        onOpen={openRecord}
+        onEndReached={history.loadNextPage}
+      />
+    );
   }
 
   return (
@@ -47,24 +64,12 @@ export default function HistoryScreen({ navigation }) {
         onChange={setFilter}
         style={styles.filter}
       />
-      {history.data ? (
-        <HistoryList
-          // Each filter starts at the top of its own list.
-          key={history.data.filter}
-          entries={history.data.entries}
-          currentDate={currentDate}
-          units={profile.units}
-          footer={renderFooter(history.data)}
-          onOpen={openRecord}
-          onEndReached={history.loadNextPage}
-        />
-      ) : (
-        <QueryFallback query={history} />
-      )}
+      {history.data ? renderEntries(history.data) : <QueryFallback query={history} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   filter: { margin: SPACING.page, marginBottom: SPACING.compact },
+  empty: { flexGrow: 1, paddingBottom: 48 },
 });

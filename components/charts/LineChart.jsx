@@ -25,6 +25,7 @@ const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_STEPS).map((name) => ({ name }))
  * - `selectedIndex`, `onSelect(index)`: the selection. Null or undefined selects the latest point.
  * - `describePoint(point)`: the text that a screen reader speaks for the selected point.
  * - `dateRange`: `{ startDate, endDate }`, by default from the first point to the last.
+ * - `precedingPoint`: the last point before `dateRange`. The line enters the chart from it.
  * - `valueRange`: a fixed `{ min, max }`, by default fitted to the values.
  * - `formatTick(value)`: the labels of the value axis.
  * - `threshold`: `{ value, label }`, a dashed line within `valueRange`.
@@ -38,6 +39,7 @@ export default function LineChart({
   onSelect,
   describePoint,
   dateRange,
+  precedingPoint,
   valueRange,
   formatTick,
   threshold,
@@ -50,9 +52,19 @@ export default function LineChart({
   const fontSize = AXIS_FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE.title);
   const thresholdValue = threshold?.value;
   const geometry = useMemo(() => {
-    const series = { points, dateRange, valueRange, formatTick, thresholdValue, periods };
-    return createChartGeometry({ ...series, width, fontSize });
-  }, [points, dateRange, valueRange, formatTick, thresholdValue, periods, width, fontSize]);
+    const series = { points, precedingPoint, thresholdValue, periods };
+    return createChartGeometry({ ...series, dateRange, valueRange, formatTick, width, fontSize });
+  }, [
+    points,
+    precedingPoint,
+    dateRange,
+    valueRange,
+    formatTick,
+    thresholdValue,
+    periods,
+    width,
+    fontSize,
+  ]);
 
   const indexRange = { min: 0, max: points.length - 1 };
   const index = clampToRange(selectedIndex ?? indexRange.max, indexRange);

@@ -34,9 +34,20 @@ function buildPeriodPath(plot, left, right) {
   return buildRectanglePath({ ...plot, left, right: Math.max(right, left + MIN_PERIOD_WIDTH) });
 }
 
+/** Returns where the line from `precedingPoint` to `firstPoint` crosses `startDate`, or null. */
+function interpolateEntryPoint(precedingPoint, firstPoint, startDate) {
+  if (!precedingPoint || precedingPoint.segmentKey !== firstPoint.segmentKey) return null;
+  const getValue = scaleLinear(
+    [Date.parse(precedingPoint.date), Date.parse(firstPoint.date)],
+    [precedingPoint.value, firstPoint.value],
+  );
+  return { ...precedingPoint, date: startDate, value: getValue(Date.parse(startDate)) };
+}
+
 /** Lays out the data props of LineChart on a canvas of `width`, with labels of `fontSize`. */
 export function createChartGeometry({
   points,
+  precedingPoint,
   dateRange = { startDate: points[0].date, endDate: points.at(-1).date },
   valueRange,
   thresholdValue,
@@ -45,19 +56,22 @@ export function createChartGeometry({
   width,
   fontSize,
 }) {
-  const values = points.map(({ value }) => value);
+  const entryPoint = interpolateEntryPoint(precedingPoint, points[0], dateRange.startDate);
+  const values = (entryPoint ? [entryPoint, ...points] : points).map(({ value }) => value);
   const { domain, ticks } = createValueAxis(values, valueRange);
   const plot = createPlot({ width, fontSize, valueLabels: ticks.map((tick) => formatTick(tick)) });
   const getY = scaleLinear(domain, [plot.bottom, plot.top]);
   const timeDomain = [Date.parse(dateRange.startDate), Date.parse(dateRange.endDate)];
   const timeScale = scaleLinear(timeDomain, [plot.left, plot.right]).clamp(true);
   const getX = (date) => timeScale(Date.parse(date));
-
-  const positions = points.map(({ date, value, segmentKey }) => ({
+  const getPosition = ({ date, value, segmentKey }) => ({
     x: getX(date),
     y: getY(value),
     segmentKey,
-  }));
+  });
+
+  const positions = points.map(getPosition);
+  const entryPositions = entryPoint ? [{ ...getPosition(entryPoint), isInterpolated: true }] : [];
   const maxDateTickCount = Math.floor((plot.right - plot.left) / (DATE_TICK_WIDTH_EM * fontSize));
   const dateTicks = listDateTicks(dateRange, maxDateTickCount).map(({ date, label }) => {
     const halfWidth = estimateTextWidth(label, fontSize) / 2;
@@ -78,6 +92,6 @@ export function createChartGeometry({
     periodPath: periods
       .map(({ startDate, endDate }) => buildPeriodPath(plot, getX(startDate), getX(endDate)))
       .join(''),
-    ...buildSeriesPaths(positions, plot),
+    ...buildSeriesPaths([...entryPositions, ...positions], plot),
   };
 }

@@ -1,5 +1,5 @@
-// Builds SVG path data from positions, `{ x, y, segmentKey }`. Each layer of a chart is one path,
-// so the number of native views does not grow with the number of points.
+// Builds SVG path data from positions, `{ x, y, segmentKey, isInterpolated? }`. Each layer of a
+// chart is one path, so the number of native views does not grow with the number of points.
 
 const MARKER_RADIUS = 3.25;
 // The mean horizontal distance between points that markers need, and that a line needs.
@@ -75,6 +75,7 @@ export function buildSeriesPaths(positions, plot) {
   const markedSegments = segments.filter(
     (segment) => spacing >= MIN_MARKER_SPACING || segment.length === 1,
   );
+  const markedPositions = markedSegments.flat().filter(({ isInterpolated }) => !isInterpolated);
   const buildFillPath = (segment) =>
     isAggregated ? buildRangePath(segment) : buildAreaPath(segment, plot.bottom);
 
@@ -82,6 +83,6 @@ export function buildSeriesPaths(positions, plot) {
     isAggregated,
     linePath: segments.map(buildLinePath).join(''),
     fillPath: segments.map(buildFillPath).join(''),
-    markerPath: markedSegments.flat().map(buildMarkerPath).join(''),
+    markerPath: markedPositions.map(buildMarkerPath).join(''),
   };
 }

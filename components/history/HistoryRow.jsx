@@ -2,14 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_FONT_SCALE, SPACING } from '../../assets/theme/tokens';
 import { formatRelativeDate } from '../../utils/formatTime';
 import { t } from '../../utils/i18n';
+import { useIsNarrowScreen } from '../../utils/theme';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
+import Icon from '../ui/Icon';
 import IconBadge from '../ui/IconBadge';
 import { describeEntry } from './describeEntry';
 
 /** One record of the history. The first of a day carries that day's heading. */
 export default function HistoryRow({ entry, isFirstOfDay, currentDate, units, onOpen }) {
-  const { badge, title, summary, figure, figureLabel } = describeEntry(entry, units);
+  const { badge, iconColor, title, summary, figure, figureLabel } = describeEntry(entry, units);
+  const isNarrowScreen = useIsNarrowScreen();
   const dateLabel = formatRelativeDate(entry.date, currentDate);
 
   return (
@@ -24,7 +27,11 @@ export default function HistoryRow({ entry, isFirstOfDay, currentDate, units, on
         onPress={() => onOpen(entry)}
         style={styles.card}
       >
-        <IconBadge {...badge} />
+        {isNarrowScreen ? (
+          <Icon icon={badge.icon} size={22} color={iconColor} />
+        ) : (
+          <IconBadge {...badge} />
+        )}
         <View style={styles.text}>
           <AppText variant="bodyBold">{title}</AppText>
           <AppText variant="caption" color="textSecondary">

@@ -1,6 +1,6 @@
 import { faBandage } from '@fortawesome/free-solid-svg-icons/faBandage';
 import { faCalendarCheck } from '@fortawesome/free-solid-svg-icons/faCalendarCheck';
-import { faGaugeHigh } from '@fortawesome/free-solid-svg-icons/faGaugeHigh';
+import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
 import { PROTOCOL_THEMES } from '../../assets/theme/protocolThemes';
 import { countDaysBetween } from '../../domain/dates';
 import { calculateTotalLoad } from '../../domain/loads';
@@ -25,10 +25,11 @@ import { formatTotalLoad, formatWeight } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 
 function describeSession({ record: session, change }, units) {
-  const { icon, bandColor } = PROTOCOL_THEMES[session.protocolId];
+  const { icon, bandColor, lineColor } = PROTOCOL_THEMES[session.protocolId];
   const weight = formatWeight(session.actualLoadKg, units);
   return {
     badge: { icon, bandColor },
+    iconColor: lineColor,
     title: formatProtocolName(session.protocolId),
     summary: joinPhrases([
       t('history.workAtLoad', { work: formatCompletedSets(session), weight }),
@@ -36,7 +37,7 @@ function describeSession({ record: session, change }, units) {
       change && formatChangeSummary(change),
       session.overrideReadiness && t('history.restOverride'),
     ]),
-    figure: session.rpe ?? t('history.noFigure'),
+    figure: session.rpe ?? t('recordSummary.noValue'),
     figureLabel: formatSessionRpe(session),
   };
 }
@@ -47,7 +48,8 @@ function describeBaselineTest({ record: baseline }, units) {
     units,
   );
   return {
-    badge: { icon: faGaugeHigh, bandColor: 'bandAccent' },
+    badge: { icon: faStopwatch, bandColor: 'bandAccent' },
+    iconColor: 'accent',
     title: t('history.baselineTest'),
     summary: t('history.loadOnEdge', { load, edge: formatEdge(baseline.edgeMm) }),
     figure: formatPercent(baseline.maxPctBW),
@@ -56,11 +58,10 @@ function describeBaselineTest({ record: baseline }, units) {
 }
 
 function describeCheckIn({ record: checkIn }) {
+  const tone = isReadinessLow(checkIn.readiness) ? 'warning' : 'accent';
   return {
-    badge: {
-      icon: faCalendarCheck,
-      tone: isReadinessLow(checkIn.readiness) ? 'warning' : 'accent',
-    },
+    badge: { icon: faCalendarCheck, tone },
+    iconColor: tone,
     title: t('history.checkIn'),
     summary: formatCheckInRatings(checkIn),
     figure: checkIn.readiness,
@@ -77,6 +78,7 @@ function describeTweak({ record: tweak }) {
   const pain = getLatestPain(tweak);
   return {
     badge: { icon: faBandage, bandColor: 'bandTweak' },
+    iconColor: 'warning',
     title: formatTweakName(tweak),
     summary: formatTweakStatus(tweak),
     figure: pain,
@@ -91,7 +93,7 @@ const DESCRIBERS_BY_KIND = {
   tweak: describeTweak,
 };
 
-/** Returns a row's `{ badge, title, summary, figure, figureLabel }`. `figureLabel` is spoken. */
+/** Returns `{ badge, iconColor, title, summary, figure, figureLabel }`. The last is spoken only. */
 export function describeEntry(entry, units) {
   return DESCRIBERS_BY_KIND[entry.kind](entry, units);
 }

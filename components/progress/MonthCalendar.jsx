@@ -1,0 +1,101 @@
+import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { View } from 'react-native';
+import { MAX_FONT_SCALE, RADIUS, TARGET_SIZE } from '../../assets/theme/tokens';
+import { DAYS_PER_WEEK, getWeekday, WEEKDAYS_FROM_MONDAY } from '../../domain/dates';
+import { getNextMonthStart, getPreviousMonthStart } from '../../domain/months';
+import { formatDatePattern } from '../../utils/formatTime';
+import { t } from '../../utils/i18n';
+import { createThemedStyles } from '../../utils/theme';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import Touchable from '../ui/Touchable';
+import CalendarDay from './CalendarDay';
+import CalendarLegend from './CalendarLegend';
+
+/** Returns rows from Monday to Sunday, with null for the days of other months. */
+function listWeeks(days) {
+  const offset = WEEKDAYS_FROM_MONDAY.indexOf(getWeekday(days[0].date));
+  const weekCount = Math.ceil((offset + days.length) / DAYS_PER_WEEK);
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    WEEKDAYS_FROM_MONDAY.map(
+      (_, columnIndex) => days[weekIndex * DAYS_PER_WEEK + columnIndex - offset] ?? null,
+    ),
+  );
+}
+
+/** The training and check-ins of one month. `month` comes from `loadCalendarMonth`. */
+export default function MonthCalendar({ month, currentDate, onSelectMonth }) {
+  const styles = useStyles();
+  const { monthStart, days } = month;
+
+  return (
+    <Card>
+      <Row style={styles.header}>
+        <AppText variant="heading" role="heading" aria-live="polite" style={styles.title}>
+          {formatDatePattern(monthStart, 'MMMM yyyy')}
+        </AppText>
+        <Touchable
+          label={t('calendar.previousMonth')}
+          isDisabled={!month.hasPreviousMonth}
+          onPress={() => onSelectMonth(getPreviousMonthStart(monthStart))}
+          style={styles.monthButton}
+        >
+          <Icon icon={faChevronLeft} size={16} />
+        </Touchable>
+        <Touchable
+          label={t('calendar.nextMonth')}
+          isDisabled={!month.hasNextMonth}
+          onPress={() => onSelectMonth(getNextMonthStart(monthStart))}
+          style={styles.monthButton}
+        >
+          <Icon icon={faChevronRight} size={16} />
+        </Touchable>
+      </Row>
+      <View style={styles.grid}>
+        <View aria-hidden style={styles.week}>
+          {WEEKDAYS_FROM_MONDAY.map((weekday) => (
+            <AppText
+              key={weekday}
+              variant="overline"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
+              style={styles.column}
+            >
+              {t(`date.shortWeekday.${weekday}`).charAt(0)}
+            </AppText>
+          ))}
+        </View>
+        {listWeeks(days).map((week, weekIndex) => (
+          <View key={weekIndex} style={styles.week}>
+            {week.map((day, columnIndex) => (
+              <View key={columnIndex} style={styles.column}>
+                {day && <CalendarDay day={day} currentDate={currentDate} />}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+      <CalendarLegend days={days} />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  header: { gap: 6 },
+  title: { flex: 1 },
+  monthButton: {
+    width: TARGET_SIZE.minimum,
+    height: TARGET_SIZE.minimum,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.surfaceMuted,
+  },
+  grid: { gap: 4 },
+  week: { flexDirection: 'row', gap: 3 },
+  column: { flex: 1 },
+}));
