@@ -8,19 +8,23 @@ import { getInitialOptions, prepareLaunch } from './launch';
 /** Runs App on stand-ins, and launches it again whenever the dev menu changes an option. */
 export default function DevApp() {
   const [options, setOptions] = useState(getInitialOptions);
+  // Fast Refresh runs effects again, so the launch starts outside one and loads its scenario once.
+  const [adaptersPromise, setAdaptersPromise] = useState(() => prepareLaunch(options));
   const [launch, setLaunch] = useState(null);
 
   useEffect(() => {
-    prepareLaunch(options).then(
+    adaptersPromise.then(
       (adapters) => setLaunch({ adapters }),
       (error) => setLaunch({ error }),
     );
-  }, [options]);
+  }, [adaptersPromise]);
 
   function relaunchApp(changes) {
     const entitlement = launch.adapters?.entitlements.getSettings().state;
+    const nextOptions = { ...options, scenario: null, entitlement, ...changes };
     setLaunch(null);
-    setOptions({ ...options, scenario: null, entitlement, ...changes });
+    setOptions(nextOptions);
+    setAdaptersPromise(prepareLaunch(nextOptions));
   }
 
   if (launch === null) return <ActivityIndicator size="large" style={styles.app} />;

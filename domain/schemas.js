@@ -24,6 +24,8 @@ const timestamp = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check((text) => Date.parse(text) >= 0, 'must be an ISO timestamp from 1970 on'),
+  // Timestamps are sorted as text, so all are stored in UTC.
+  v.transform((text) => new Date(text).toISOString()),
 );
 const protocolId = v.picklist(PROTOCOL_IDS);
 const edgeMm = v.picklist(limits.EDGE_SIZES_MM);

@@ -52,11 +52,6 @@ export function editTweak(context, { tweakId, pain, hasWarningSigns, ...fields }
   });
 }
 
-/** A second pain value on a date replaces the first. */
-export function savePainUpdate(context, { tweakId, pain, hasWarningSigns }) {
-  return editTweak(context, { tweakId, pain, hasWarningSigns });
-}
-
 export function resolveTweak(context, { tweakId }) {
   return modifyTweak(context, tweakId, markTweakResolved);
 }
