@@ -13,7 +13,9 @@ const VOLUME_SEC = `(completedSets * json_extract(paramsSnapshot, '$.reps') - mi
 
 /** Returns the heaviest session without a missed hang whose id is below `beforeId`, or null. */
 export function selectHeaviestSession(connection, { protocolId, edgeMm, beforeId }) {
-  const clause = `WHERE ${HAS_EVERY_HANG} AND protocolId = ? AND ${EDGE_MM} = ? AND id < ?
+  // Without INDEXED BY, the bound on `id` makes the planner sort all of the protocol's sessions.
+  const clause = `INDEXED BY Session_load
+    WHERE ${HAS_EVERY_HANG} AND protocolId = ? AND ${EDGE_MM} = ? AND id < ?
     ORDER BY actualLoadKg DESC, id`;
   return selectRecord(connection, SESSION_TABLE, clause, [protocolId, edgeMm, beforeId]);
 }

@@ -11,7 +11,7 @@ import { getDayMark, getMarkStyle } from './calendarMarks';
 function formatDayLabel({ date, status, protocolId, hasCheckIn }, currentDate) {
   const phrases = [
     formatRelativeDate(date, currentDate),
-    protocolId && t(`calendar.status.${status}`),
+    status !== 'unscheduled' && t(`calendar.status.${status}`),
     protocolId && formatProtocolName(protocolId),
     hasCheckIn && t('calendar.checkedIn'),
   ];
