@@ -1,10 +1,15 @@
 import { PREPARE_MS } from '../domain/timerPosition';
 
-/** Schedules the reminder PREPARE_MS before the next hang of a timer snapshot, if there is time. */
-export async function scheduleRestEndReminder({ reminders, clock }, { status, msUntilNextHang }) {
-  if (status !== 'running' || msUntilNextHang === null || msUntilNextHang <= PREPARE_MS) return;
+/**
+ * Schedules the reminder PREPARE_MS before the next hang of a timer `snapshot`, if there is time.
+ * A rest that ends its timeline counts too, because the next timeline begins with a hang.
+ */
+export async function scheduleRestEndReminder({ reminders, clock }, snapshot) {
+  const { status, phase, remainingMs, msUntilNextHang } = snapshot;
+  const restMs = msUntilNextHang ?? (phase === 'setRest' ? remainingMs : 0);
+  if (status !== 'running' || restMs <= PREPARE_MS) return;
   try {
-    await reminders.scheduleRestEnd(clock.getTimestampMs() + msUntilNextHang - PREPARE_MS);
+    await reminders.scheduleRestEnd(clock.getTimestampMs() + restMs - PREPARE_MS);
   } catch (error) {
     console.warn('scheduleRestEnd failed; the timer runs without the reminder', error);
   }

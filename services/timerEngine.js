@@ -27,6 +27,7 @@ function createSnapshot(timeline, state, revision) {
     revision,
     status: state.status,
     elapsedMs: state.elapsedMs,
+    isPaused: state.status === 'paused' || state.status === 'confirming',
     hasEnded: hasTimerEnded(state),
     canSkip: calculateSkippableMs(timeline, state) > 0,
     msUntilNextHang: calculateMsUntilNextHang(timeline, state),

@@ -1,7 +1,7 @@
 import { calculateSetup } from '../../domain/equipment';
 import { formatClock, formatDuration } from '../../utils/formatTime';
 import { formatEdge } from '../../utils/formatTraining';
-import { formatSetup, formatTotalLoad } from '../../utils/formatWeight';
+import { formatSetup, formatSignedWeight } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import TimerView from './TimerView';
 
@@ -16,28 +16,30 @@ function formatNextSegment(segment, protocolState) {
   return t(`sessionTimer.next.${getPhaseKey(segment.phase, protocolState)}`, { duration });
 }
 
+function formatLoadAndEdge({ addedKg }, edgeMm, units) {
+  const load = addedKg === 0 ? t('sessionTimer.bodyWeight') : formatSignedWeight(addedKg, units);
+  return t('sessionTimer.loadAndEdge', { load, edge: formatEdge(edgeMm) });
+}
+
 function formatInstructions({ timer, protocolState, profile }) {
-  const { status, phase, segment, nextSegment, canSkip } = timer;
+  const { isPaused, phase, segment, nextSegment, canSkip } = timer;
   const { loadKg, edgeMm, reps, hangSec } = protocolState;
   const nextSegmentText = formatNextSegment(nextSegment, protocolState);
-  if (status === 'paused' || status === 'confirming') {
+  if (isPaused) {
     const headline = t(`timer.phase.${getPhaseKey(segment.phase, protocolState)}`);
     return { headline, caption: nextSegmentText };
   }
 
-  const setupSentence = formatSetup(calculateSetup(loadKg, profile), profile.units);
   if (phase === 'setRest') {
     return {
       headline: t('sessionTimer.nextSet', { count: reps, duration: formatDuration(hangSec) }),
-      caption: canSkip ? t('timer.skipRest') : setupSentence,
+      caption: canSkip ? t('timer.skipRest') : t('sessionTimer.form'),
     };
   }
 
-  const headline = t('sessionTimer.loadAndEdge', {
-    load: formatTotalLoad(loadKg, profile.units),
-    edge: formatEdge(edgeMm),
-  });
-  if (phase === 'prepare') return { headline, caption: setupSentence };
+  const setup = calculateSetup(loadKg, profile);
+  const headline = formatLoadAndEdge(setup, edgeMm, profile.units);
+  if (phase === 'prepare') return { headline, caption: formatSetup(setup, profile.units) };
   return { headline, caption: canSkip ? t('timer.skipRest') : nextSegmentText };
 }
 

@@ -14,7 +14,7 @@ const LINE_HEIGHT_RATIO = 1.2;
 const DIGIT_OFFSET_RATIO = 0.05;
 
 /** Sizes as shares of the ring's diameter. */
-const SIZE_RATIOS = { title: 0.22, titleRow: 0.34, oneDigit: 0.72, twoDigits: 0.62, clock: 0.44 };
+const SIZE_RATIOS = { title: 0.21, titleRow: 0.34, oneDigit: 0.72, twoDigits: 0.62, clock: 0.41 };
 
 function createFontStyle(fontSize) {
   return { fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) };

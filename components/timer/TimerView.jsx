@@ -42,8 +42,7 @@ export default function TimerView({
   hasProgressBar = true,
 }) {
   const insets = useSafeAreaInsets();
-  const { status, phase, segmentIndex, actions } = timer;
-  const isPaused = status === 'paused' || status === 'confirming';
+  const { status, isPaused, phase, segmentIndex, actions } = timer;
   const colors = isPaused ? PAUSED_COLORS : COLORS_BY_PHASE[phase];
   const currentTitle = isPaused ? t('timer.paused') : title;
   const currentTapAction = isPaused ? 'resume' : tapAction;
@@ -95,7 +94,7 @@ export default function TimerView({
             <AppText variant="title" color={colors.text} align="center">
               {headline}
             </AppText>
-            <AppText color={colors.text} align="center" style={styles.caption}>
+            <AppText variant="button" color={colors.text} align="center" style={styles.caption}>
               {caption}
             </AppText>
           </View>

@@ -1,33 +1,33 @@
-import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../helpers/renderApp';
-import { runTimerFor, tapTimer } from '../helpers/timerSteps';
+import {
+  expectTimerToShow,
+  renderRunningSession,
+  runTimerFor,
+  tapTimer,
+} from '../helpers/timerSteps';
 
-async function runFirstMaxStrengthHang() {
-  const context = await renderApp({ scenario: 'training-day' });
-  await pressButton('Start');
-  await runTimerFor(20);
-  return context;
-}
+const LAST_SECOND_OF_FIRST_HANG = { scenario: 'training-day', elapsedSec: 19 };
 
 test('check 4: a haptic cue fires when a Max Strength hang ends', async () => {
-  const { haptics } = await runFirstMaxStrengthHang();
+  const { haptics } = await renderRunningSession(LAST_SECOND_OF_FIRST_HANG);
+
+  await runTimerFor(1);
 
   expect(haptics.playCue).toHaveBeenLastCalledWith('setEnd');
 });
 
 test('check 4: the phase changes to Rest when a Max Strength hang ends', async () => {
-  await runFirstMaxStrengthHang();
+  await renderRunningSession(LAST_SECOND_OF_FIRST_HANG);
 
-  expect(screen.getByRole('heading', { name: 'Rest' })).toBeOnTheScreen();
-  expect(screen.getByRole('timer')).toHaveTextContent('3:00');
+  await runTimerFor(1);
+
+  expectTimerToShow('Rest', '3:00');
 });
 
 test('check 4: a tap anywhere pauses', async () => {
-  await runFirstMaxStrengthHang();
+  await renderRunningSession({ scenario: 'training-day', elapsedSec: 20 });
 
   await tapTimer();
   await runTimerFor(30);
 
-  expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
-  expect(screen.getByRole('timer')).toHaveTextContent('3:00');
+  expectTimerToShow('Paused', '3:00');
 });

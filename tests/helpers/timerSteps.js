@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { advanceTime, emitLifecycleEvent } from './renderApp';
+import { saveProfile } from '../../services/profile';
+import { advanceTime, emitLifecycleEvent, launchApp, pressButton } from './renderApp';
+import { createTestContext } from './testContext';
 
 const MAX_SEGMENT_COUNT = 200;
 
@@ -41,4 +43,22 @@ export async function spendTimeInBackground(context, durationSec) {
   await emitLifecycleEvent(context, 'background');
   await runTimerFor(durationSec);
   await emitLifecycleEvent(context, 'foreground');
+}
+
+/**
+ * Launches the app and runs today's session for `elapsedSec`. `profile` overrides fields of the
+ * scenario's profile. Other options go to `createTestContext`.
+ */
+export async function renderRunningSession({ elapsedSec = 0, profile = {}, ...options } = {}) {
+  const context = await createTestContext(options);
+  await saveProfile(context, profile);
+  await launchApp(context);
+  await pressButton('Start');
+  await runTimerFor(elapsedSec);
+  return context;
+}
+
+export function expectTimerToShow(title, digits) {
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  expect(screen.getByRole('timer')).toHaveTextContent(digits);
 }

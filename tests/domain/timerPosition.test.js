@@ -1,0 +1,73 @@
+import { buildTimeline } from '../../domain/timeline';
+import { selectCue } from '../../domain/timerCues';
+import { countProgress, getPosition, listSetFractions } from '../../domain/timerPosition';
+import { advanceTimer, INITIAL_TIMER_STATE } from '../../domain/timerState';
+import { buildProtocolState } from '../helpers/builders';
+
+// Prepare to 10 s, set 1 to 67 s, set rest to 247 s, set 2 to 304 s, and the end at 541 s.
+const TIMELINE = buildTimeline(buildProtocolState('power'));
+
+function createStateAt(elapsedMs) {
+  return advanceTimer(TIMELINE, INITIAL_TIMER_STATE, elapsedMs);
+}
+
+test.each([
+  [0, 'prepare', 10],
+  [9999, 'prepare', 1],
+  [10_000, 'hang', 7],
+  [17_000, 'rest', 3],
+  [67_000, 'setRest', 180],
+  [113_500, 'setRest', 134],
+  [600_000, 'hang', 0],
+])('at %i ms the position is %s with %i s remaining', (elapsedMs, phase, remainingSec) => {
+  expect(getPosition(TIMELINE, createStateAt(elapsedMs))).toMatchObject({ phase, remainingSec });
+});
+
+test.each([
+  [16_999, 0, 0],
+  [17_000, 1, 0],
+  [66_999, 5, 0],
+  [67_000, 6, 1],
+  [541_000, 18, 3],
+])('at %i ms %i hangs and %i sets are complete', (elapsedMs, completedHangCount, completedSets) => {
+  expect(countProgress(TIMELINE, createStateAt(elapsedMs))).toMatchObject({
+    completedHangCount,
+    completedSets,
+  });
+});
+
+test.each([
+  [9999, false],
+  [10_000, true],
+  [18_000, true],
+])('at %i ms hasBegunHang is %s', (elapsedMs, expected) => {
+  expect(countProgress(TIMELINE, createStateAt(elapsedMs)).hasBegunHang).toBe(expected);
+});
+
+test.each([
+  [5000, [0, 0, 0]],
+  [200_000, [1, 0, 0]],
+  [275_500, [1, 0.5, 0]],
+])('at %i ms the set fractions are %j', (elapsedMs, expectedFractions) => {
+  expect(listSetFractions(TIMELINE, elapsedMs)).toEqual(expectedFractions);
+});
+
+describe('selectCue', () => {
+  test.each([
+    ['nothing 4 s before a hang', 5000, 6000, null],
+    ['a countdown 3 s before a hang', 6000, 7000, 'countdown'],
+    ['nothing twice within one second', 7000, 7400, null],
+    ['the hang cue when a hang begins', 9000, 10_000, 'hang'],
+    ['a cue that is 250 ms late', 9000, 10_250, 'hang'],
+    ['the rest cue in place of the countdown that falls on it', 16_000, 17_000, 'rest'],
+    ['the set-end cue after the last hang of a set', 66_000, 67_000, 'setEnd'],
+    ['the finish cue after the last hang', 540_000, 541_000, 'finish'],
+    ['only the latest of several due cues', 6000, 10_100, 'hang'],
+    ['nothing for a cue that was missed by 2 s', 9000, 12_000, null],
+    ['nothing after the finish', 541_000, 542_000, null],
+  ])('selects %s', (_, previousMs, currentMs, expectedCue) => {
+    expect(selectCue(TIMELINE, createStateAt(previousMs), createStateAt(currentMs))).toBe(
+      expectedCue,
+    );
+  });
+});
