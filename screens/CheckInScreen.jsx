@@ -1,12 +1,11 @@
 import { faBandage } from '@fortawesome/free-solid-svg-icons/faBandage';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import RatingScale from '../components/checkIn/RatingScale';
 import ReadinessRing from '../components/checkIn/ReadinessRing';
 import ReadinessWhyRow from '../components/checkIn/ReadinessWhyRow';
 import Button from '../components/ui/Button';
 import DiscardSheet from '../components/ui/DiscardSheet';
-import FieldError from '../components/ui/FieldError';
 import ListGroup from '../components/ui/ListGroup';
 import QueryFallback from '../components/ui/QueryFallback';
 import Row from '../components/ui/Row';
@@ -31,16 +30,21 @@ export default function CheckInScreen({ navigation, route }) {
   const [editedRatings, setEditedRatings] = useState({});
   const [hasNewTweak, setHasNewTweak] = useState(false);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const scrollRef = useRef(null);
+  const missingScaleRef = useRef(null);
 
   const storedRatings = getRatings(query.data);
   const ratings = { ...storedRatings, ...editedRatings };
-  const isComplete = RATING_FIELDS.every((field) => ratings[field] !== null);
+  const firstMissingField = RATING_FIELDS.find((field) => ratings[field] === null);
   const isEdited = RATING_FIELDS.some((field) => ratings[field] !== storedRatings[field]);
   const discardGuard = useDiscardGuard(isEdited);
 
   function submitCheckIn() {
     setWasSubmitted(true);
-    if (!isComplete) return;
+    if (firstMissingField) {
+      scrollRef.current.revealView(missingScaleRef.current);
+      return;
+    }
     saveAction.execute({ ...ratings, date }, () => {
       discardGuard.allowRemoval();
       if (hasNewTweak) navigation.replace('TweakEntry');
@@ -64,27 +68,23 @@ export default function CheckInScreen({ navigation, route }) {
   }
 
   const footer = (
-    <>
-      {wasSubmitted && !isComplete && (
-        <FieldError message={t('checkIn.incomplete')} align="center" />
-      )}
-      <Row>
-        <ReadinessRing readiness={isComplete ? calculateReadiness(ratings) : null} />
-        <Button
-          label={t('checkIn.save')}
-          isBusy={saveAction.isPending}
-          onPress={submitCheckIn}
-          style={styles.saveButton}
-        />
-      </Row>
-    </>
+    <Row>
+      <ReadinessRing readiness={firstMissingField ? null : calculateReadiness(ratings)} />
+      <Button
+        label={t('checkIn.save')}
+        isBusy={saveAction.isPending}
+        onPress={submitCheckIn}
+        style={styles.saveButton}
+      />
+    </Row>
   );
 
   return (
-    <Screen {...screenProps} footer={footer}>
+    <Screen {...screenProps} footer={footer} scrollRef={scrollRef}>
       {RATING_FIELDS.map((field) => (
         <RatingScale
           key={field}
+          ref={field === firstMissingField ? missingScaleRef : null}
           field={field}
           value={ratings[field]}
           isMissing={wasSubmitted && ratings[field] === null}

@@ -43,13 +43,14 @@ export default function TodayScreen({ navigation }) {
 
   const openRpeEntry = () => navigate('RpeEntry', { sessionId: unratedSession.id });
 
-  function renderMainActions() {
+  function renderMainActions({ isPinned }) {
     if (dailyPlan.status === 'done' && unratedSession) {
       return <Button label={t('today.unrated.rate')} onPress={openRpeEntry} />;
     }
     if (!proposal) return null;
     return (
       <StartButtons
+        isPinned={isPinned}
         onWarmUp={() => sessionStart.startSession({ ...proposal, hasWarmUp: true })}
         onStart={() => sessionStart.startSession(proposal)}
       />
@@ -87,7 +88,7 @@ export default function TodayScreen({ navigation }) {
   return (
     <Screen title={t('today.title')} detail={formatDate(currentDate)} isScrollable={false}>
       <PinningScrollView
-        actions={renderMainActions()}
+        renderActions={renderMainActions}
         caption={proposal && formatSessionCaption(protocolStates[proposal.protocolId], profile)}
       >
         {(actionSlot) => (

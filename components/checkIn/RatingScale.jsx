@@ -1,8 +1,9 @@
+import { View } from 'react-native';
 import { CHECK_IN_RATING, listIntegers } from '../../domain/limits';
 import { t } from '../../utils/i18n';
 import Card from '../ui/Card';
+import FieldError from '../ui/FieldError';
 import OptionGrid from '../ui/OptionGrid';
-import Tag from '../ui/Tag';
 import ScaleEnds from './ScaleEnds';
 
 const END_KEYS_BY_VALUE = { [CHECK_IN_RATING.min]: 'min', [CHECK_IN_RATING.max]: 'max' };
@@ -15,7 +16,7 @@ function formatOptionLabel(field, value) {
 }
 
 /** One question of the check-in. `field` is 'soreness', 'sleep' or 'energy'. */
-export default function RatingScale({ field, value, isMissing, onChange }) {
+export default function RatingScale({ ref, field, value, isMissing, onChange }) {
   const question = t(`checkIn.${field}.question`);
   const options = listIntegers(CHECK_IN_RATING).map((rating) => ({
     value: rating,
@@ -24,12 +25,17 @@ export default function RatingScale({ field, value, isMissing, onChange }) {
   }));
 
   return (
-    <Card
-      title={question}
-      accessory={isMissing && <Tag tone="danger" label={t('checkIn.unanswered')} />}
-    >
-      <OptionGrid label={question} options={options} selectedValues={[value]} onSelect={onChange} />
-      <ScaleEnds field={field} />
-    </Card>
+    <View ref={ref} collapsable={false}>
+      <Card title={question}>
+        <OptionGrid
+          label={question}
+          options={options}
+          selectedValues={[value]}
+          onSelect={onChange}
+        />
+        <ScaleEnds field={field} />
+        {isMissing && <FieldError message={t('checkIn.unanswered', CHECK_IN_RATING)} />}
+      </Card>
+    </View>
   );
 }

@@ -1,40 +1,35 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
 import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
-import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PROTOCOL_THEMES } from '../../assets/theme/protocolThemes';
-import { FONT_FAMILY, MAX_FONT_SCALE, RADIUS } from '../../assets/theme/tokens';
+import { FONT_FAMILY, MAX_FONT_SCALE, RADIUS, TONES } from '../../assets/theme/tokens';
 import { getWeekday } from '../../domain/dates';
 import { formatDatePattern } from '../../utils/formatTime';
 import { t } from '../../utils/i18n';
 import { usePalette } from '../../utils/theme';
+import { getDayMark } from '../progress/calendarMarks';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 
 const MARKER_SIZE = 38;
 
-const APPEARANCES = {
-  unscheduled: { fill: 'surfaceMuted', content: 'textSecondary' },
-  tested: { icon: faStopwatch, fill: 'bandAccent', content: 'onBand' },
-  rested: { icon: faMoon, fill: 'bandNeutral', content: 'onBand' },
-  missed: { icon: faXmark, fill: 'dangerMuted', content: 'danger' },
-  paused: { icon: faPause, fill: 'surface', outline: 'controlBorder', content: 'textSecondary' },
+const WEEK_MARKS = {
+  unscheduled: TONES.neutral,
+  tested: { icon: faStopwatch, foreground: 'onBand', background: 'bandAccent' },
+  paused: { icon: faPause, foreground: 'textSecondary', border: 'controlBorder' },
 };
 
-function getAppearance(status, protocolId) {
-  if (status in APPEARANCES) return APPEARANCES[status];
-  const { icon, bandColor, lineColor } = PROTOCOL_THEMES[protocolId];
-  if (status === 'trained') return { icon: faCheck, fill: bandColor, content: 'onBand' };
-  return { icon, fill: 'surface', outline: lineColor, content: 'textPrimary' };
+function getWeekMark(day) {
+  const mark = WEEK_MARKS[day.status] ?? getDayMark(day);
+  return day.status === 'trained' ? { ...mark, icon: faCheck } : mark;
 }
 
 /** One day of the week strip. Each `status` has its own icon, so colour never carries it alone. */
 function DayMarker({ date, status, protocolId, isToday }) {
   const palette = usePalette();
-  const { icon, fill, outline = fill, content } = getAppearance(status, protocolId);
+  const mark = getWeekMark({ status, protocolId });
+  const { icon, foreground, background = 'surface', border = background } = mark;
   // Seven columns must fit the narrowest phone, so the text is condensed and grows only a little.
   const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE.numeral, style: styles.text };
 
@@ -44,12 +39,15 @@ function DayMarker({ date, status, protocolId, isToday }) {
         {isToday ? t('date.today') : t(`date.shortWeekday.${getWeekday(date)}`)}
       </AppText>
       <View
-        style={[styles.marker, { backgroundColor: palette[fill], borderColor: palette[outline] }]}
+        style={[
+          styles.marker,
+          { backgroundColor: palette[background], borderColor: palette[border] },
+        ]}
       >
         {icon ? (
-          <Icon icon={icon} size={16} color={content} />
+          <Icon icon={icon} size={16} color={foreground} />
         ) : (
-          <AppText color={content} {...textProps}>
+          <AppText color={foreground} {...textProps}>
             {formatDatePattern(date, 'd')}
           </AppText>
         )}

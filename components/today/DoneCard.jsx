@@ -8,23 +8,21 @@ import Button from '../ui/Button';
 import TagList from '../ui/TagList';
 import NextSessionSummary from './NextSessionSummary';
 
-function formatResultLabels({ actualLoadKg, bodyWeightKg, paramsSnapshot, rpe }, units) {
-  const labels = [formatLoad(actualLoadKg, { bodyWeightKg, units }), formatSets(paramsSnapshot)];
-  return rpe === null ? labels : [...labels, t('protocol.rpe', { rpe })];
-}
-
 /** Today's completed session and the next one. Children are the action that rates it. */
 export default function DoneCard({ trainingData, onOpenSession, children }) {
   const { completedSession, unratedSession, restRecommendation, profile } = trainingData;
+  const { protocolId, actualLoadKg, bodyWeightKg, paramsSnapshot, rpe } = completedSession;
+  const name = formatVisibleProtocolName(protocolId, restRecommendation);
+  const load = formatLoad(actualLoadKg, { bodyWeightKg, units: profile.units });
 
   return (
     <Band
       color="bandAccent"
-      overline={formatVisibleProtocolName(completedSession.protocolId, restRecommendation)}
+      overline={rpe === null ? name : t('today.done.rated', { name, rpe })}
       title={t('today.done.title')}
       drawing="stopwatch"
     >
-      <TagList labels={formatResultLabels(completedSession, profile.units)} />
+      <TagList labels={[load, formatSets(paramsSnapshot)]} />
       {unratedSession && <AppText color="onBand">{t('today.unrated.doneMessage')}</AppText>}
       {children}
       <NextSessionSummary trainingData={trainingData} />

@@ -1,7 +1,7 @@
 import { faCirclePause } from '@fortawesome/free-solid-svg-icons/faCirclePause';
 import { formatVisibleProtocolName } from '../../utils/formatDailyPlan';
 import { t } from '../../utils/i18n';
-import ChangeRow from './ChangeRow';
+import VariableChangeRow from '../protocols/VariableChangeRow';
 import PromptCard from './PromptCard';
 
 /** Reports the session that ended when the app was killed, and what that changed. */
@@ -26,7 +26,7 @@ export default function InterruptionCard({ trainingData, onRevert, onDismiss }) 
       onAccept={canRevert ? onRevert : undefined}
       onDismiss={onDismiss}
     >
-      {hasChanged && <ChangeRow change={change} units={profile.units} />}
+      {hasChanged && <VariableChangeRow change={change} units={profile.units} />}
     </PromptCard>
   );
 }

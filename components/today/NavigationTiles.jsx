@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '../../assets/theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../assets/theme/tokens';
 import { t } from '../../utils/i18n';
 import { usePalette } from '../../utils/theme';
 import AppText from '../ui/AppText';
@@ -26,12 +26,12 @@ function NavigationTiles({ onOpen }) {
           onPress={() => onOpen(routeName)}
           style={[styles.tile, { backgroundColor: palette[color] }]}
         >
+          <AppText variant="heading" color="onBand" maxFontSizeMultiplier={MAX_FONT_SCALE.title}>
+            {t(`today.tile.${routeName}`)}
+          </AppText>
           <View style={styles.drawing}>
             <LineArt drawing={drawing} width={88} />
           </View>
-          <AppText variant="heading" color="onBand">
-            {t(`today.tile.${routeName}`)}
-          </AppText>
         </Touchable>
       ))}
     </View>
@@ -45,9 +45,9 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
-    padding: 10,
+    paddingVertical: 10,
     paddingLeft: 14,
     borderRadius: RADIUS.card,
   },
-  drawing: { alignSelf: 'flex-end' },
+  drawing: { alignSelf: 'flex-end', marginRight: 10 },
 });

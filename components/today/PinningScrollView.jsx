@@ -6,11 +6,11 @@ import { createThemedStyles } from '../../utils/theme';
 import AppText from '../ui/AppText';
 
 /**
- * Scrolling content whose `actions` are visible without scrolling. `children(actionSlot)` renders
- * the content and places the slot. Where the slot is below the first screenful, the actions stand
- * in a footer instead, under the optional `caption`.
+ * Scrolling content whose actions are visible without scrolling. `children(actionSlot)` renders the
+ * content and places the slot. When the slot is below the initial viewport, the actions render in a
+ * footer instead, under the optional `caption`. `renderActions({ isPinned })` may return null.
  */
-export default function PinningScrollView({ actions, caption, children }) {
+export default function PinningScrollView({ renderActions, caption, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
@@ -22,6 +22,7 @@ export default function PinningScrollView({ actions, caption, children }) {
   // Neither the frame's height nor the slot's top depends on the result, so this cannot loop.
   function measureSlot() {
     frameRef.current?.measure((frameLeft, frameTop, frameWidth, frameHeight) => {
+      // A screen that another one covers can measure as empty.
       if (!frameHeight) return;
       slotRef.current?.measureLayout(contentRef.current, (slotLeft, slotTop) => {
         const slotBottom = slotTop + TARGET_SIZE.mainAction * Math.max(fontScale, 1);
@@ -30,9 +31,10 @@ export default function PinningScrollView({ actions, caption, children }) {
     });
   }
 
-  // A layout effect measures before the frame is drawn, so the actions never appear to jump.
+  // A layout effect measures before paint, so the actions never appear to jump.
   useLayoutEffect(measureSlot);
 
+  const actions = renderActions({ isPinned: isSlotOffscreen });
   const isPinned = actions !== null && isSlotOffscreen;
   const paddingBottom = insets.bottom + SPACING.gap;
   const actionSlot = actions && (
@@ -57,7 +59,6 @@ export default function PinningScrollView({ actions, caption, children }) {
           {caption && (
             <AppText
               variant="captionBold"
-              color="onBand"
               align="center"
               maxFontSizeMultiplier={MAX_FONT_SCALE.title}
             >
@@ -81,7 +82,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: SPACING.page,
     paddingTop: 10,
     borderTopWidth: 1,
-    borderTopColor: palette.bandNeutral,
-    backgroundColor: palette.header,
+    borderTopColor: palette.border,
+    backgroundColor: palette.surface,
   },
 }));

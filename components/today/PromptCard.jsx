@@ -57,6 +57,6 @@ export default function PromptCard({
 
 const styles = StyleSheet.create({
   headings: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 2 },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -8,6 +8,7 @@ import { formatDate, formatDuration } from '../../utils/formatTime';
 import { formatParameterLabels, formatProtocolName } from '../../utils/formatTraining';
 import { formatSetup } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
+import { useIsNarrowScreen } from '../../utils/theme';
 import SetupLink from '../protocols/SetupLink';
 import AppText from '../ui/AppText';
 import Band from '../ui/Band';
@@ -16,6 +17,8 @@ import LineArt from '../ui/LineArt';
 import Row from '../ui/Row';
 import TagList from '../ui/TagList';
 import LoadFigure from './LoadFigure';
+
+const DRAWING_WIDTH = { narrow: 56, regular: 80 };
 
 function formatOverline({ proposal, protocolState, currentDate }) {
   const duration = formatDuration(calculateDurationSec(buildTimeline(protocolState)));
@@ -44,6 +47,7 @@ export default function SessionCard({
   const { protocolStates, profile, currentDate, dailyPlan } = trainingData;
   const protocolState = protocolStates[proposal.protocolId];
   const { protocolId, loadKg } = protocolState;
+  const drawingWidth = useIsNarrowScreen() ? DRAWING_WIDTH.narrow : DRAWING_WIDTH.regular;
 
   return (
     <Band
@@ -54,7 +58,7 @@ export default function SessionCard({
     >
       <Row style={styles.load}>
         <LoadFigure loadKg={loadKg} profile={profile} />
-        <LineArt drawing={PROTOCOL_THEMES[protocolId].drawing} width={92} />
+        <LineArt drawing={PROTOCOL_THEMES[protocolId].drawing} width={drawingWidth} />
       </Row>
       <SetupLink
         sentence={formatSetup(calculateSetup(loadKg, profile), profile.units)}

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../utils/i18n';
 import Button from '../ui/Button';
 
-/** "Warm up" beside "Start", for a dark surface. */
-export default function StartButtons({ onWarmUp, onStart }) {
+/** "Warm up" beside "Start": on the session card, or in the footer when `isPinned`. */
+export default function StartButtons({ isPinned, onWarmUp, onStart }) {
   return (
     <View style={styles.row}>
       <Button
         label={t('common.warmUp')}
-        variant="onBand"
+        variant={isPinned ? 'secondary' : 'onBand'}
         onPress={onWarmUp}
         style={styles.warmUp}
       />

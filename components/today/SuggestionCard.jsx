@@ -8,8 +8,8 @@ import { formatVisibleProtocolName } from '../../utils/formatDailyPlan';
 import { formatProtocolName } from '../../utils/formatTraining';
 import { formatTotalLoad } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
+import VariableChangeRow from '../protocols/VariableChangeRow';
 import ValueRow from '../ui/ValueRow';
-import ChangeRow from './ChangeRow';
 import PromptCard from './PromptCard';
 
 const ICONS = {
@@ -62,7 +62,7 @@ export default function SuggestionCard({ trainingData, onAccept, onDismiss }) {
     >
       <View style={styles.values}>
         {updates.map(({ protocolState, change }) => (
-          <ChangeRow
+          <VariableChangeRow
             key={protocolState.protocolId}
             label={formatUpdateLabel(protocolState)}
             change={change}
