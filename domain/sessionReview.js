@@ -1,5 +1,6 @@
 import { clampToRange, isNoteValid, VARIABLE_LIMITS } from './limits';
 import { roundLoad } from './loads';
+import { calculateProgression } from './progression';
 import { getVariableValue, listAdjustableVariables } from './protocols';
 import { isDifferentFromSetup } from './sessions';
 
@@ -10,6 +11,16 @@ export function countPlannedHangs({ sets, reps }) {
 /** A null number stands for typed text that is invalid. */
 export function areActualResultsValid({ missedHangs, actualLoadKg, note }) {
   return missedHangs !== null && actualLoadKg !== null && isNoteValid(note);
+}
+
+/** False when the session was edited without progression running again. `change` can be null. */
+export function isChangeExplainedBySession(session, change) {
+  const { cause } = calculateProgression({
+    protocolState: session.paramsSnapshot,
+    session,
+    lastChangedVariable: null,
+  });
+  return cause === (change?.cause ?? null);
 }
 
 /** Returns `{ variable, from, to }` for each variable that differs between two protocol states. */

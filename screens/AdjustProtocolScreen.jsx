@@ -1,5 +1,8 @@
 import { useState } from 'react';
+import { PROTOCOL_THEMES } from '../assets/theme/protocolThemes';
 import VariableField from '../components/protocols/VariableField';
+import AppText from '../components/ui/AppText';
+import Band from '../components/ui/Band';
 import Button from '../components/ui/Button';
 import DiscardSheet from '../components/ui/DiscardSheet';
 import Screen from '../components/ui/Screen';
@@ -46,12 +49,16 @@ export default function AdjustProtocolScreen({ navigation, route }) {
   );
 
   return (
-    <Screen
-      title={t('adjustProtocol.title')}
-      detail={name}
-      onBack={navigation.goBack}
-      footer={footer}
-    >
+    <Screen title={t('adjustProtocol.title')} onBack={navigation.goBack} footer={footer}>
+      <Band
+        color={PROTOCOL_THEMES[protocolId].bandColor}
+        overline={t('adjustProtocol.overline')}
+        title={name}
+        titleVariant="title"
+        drawing="sliders"
+      >
+        <AppText color="onBand">{t('adjustProtocol.introduction')}</AppText>
+      </Band>
       {variables.map((variable) => (
         <VariableField
           key={variable}

@@ -1,13 +1,14 @@
 import { faBandage } from '@fortawesome/free-solid-svg-icons/faBandage';
 import { faFire } from '@fortawesome/free-solid-svg-icons/faFire';
 import { faTrophy } from '@fortawesome/free-solid-svg-icons/faTrophy';
+import { faWeightHanging } from '@fortawesome/free-solid-svg-icons/faWeightHanging';
 import NextStepCard from '../components/protocols/NextStepCard';
 import ParameterRows from '../components/protocols/ParameterRows';
 import PausedNotice from '../components/protocols/PausedNotice';
-import OfferCard from '../components/session/OfferCard';
 import ResultBand from '../components/session/ResultBand';
 import ResultExplanation from '../components/session/ResultExplanation';
 import SessionStats from '../components/session/SessionStats';
+import PromptCard from '../components/today/PromptCard';
 import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';
 import Notice from '../components/ui/Notice';
@@ -68,26 +69,27 @@ export default function SessionResultScreen({ navigation, route }) {
           onRevert={() => revertAction.execute({ sessionId })}
         />
         {session.status === 'abandoned' && laterChange?.cause !== 'newTweak' && (
-          <OfferCard
+          <PromptCard
+            icon={faBandage}
+            tone="warning"
             title={t('sessionResult.tweak.title')}
             message={t('sessionResult.tweak.message')}
-            label={t('common.logTweak')}
-            icon={faBandage}
-            onPress={() => navigation.navigate('TweakEntry')}
+            acceptLabel={t('common.logTweak')}
+            onAccept={() => navigation.navigate('TweakEntry')}
           />
         )}
         {offeredLoadKg !== null && (
-          <OfferCard
+          <PromptCard
+            icon={faWeightHanging}
             title={t('sessionResult.actualLoad.title')}
             message={t('sessionResult.actualLoad.message', {
               actualLoad: formatLoad(session.actualLoadKg, { ...session, units: profile.units }),
               setupLoad: formatTotalLoad(session.setupLoadKg, profile.units),
             })}
-            label={t('sessionResult.actualLoad.accept', {
+            acceptLabel={t('sessionResult.actualLoad.accept', {
               weight: formatWeight(offeredLoadKg, profile.units),
             })}
-            isBusy={adoptAction.isPending}
-            onPress={() => adoptAction.execute({ sessionId })}
+            onAccept={() => adoptAction.execute({ sessionId })}
           />
         )}
         <SessionStats

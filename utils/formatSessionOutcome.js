@@ -1,6 +1,9 @@
+import { isChangeExplainedBySession } from '../domain/sessionReview';
 import { t } from './i18n';
 
 function getOutcomeKey(session, change) {
+  if (change?.cause === 'unrated') return 'unrated';
+  if (!isChangeExplainedBySession(session, change)) return 'editedLater';
   if (change === null) return session.status === 'completed' ? 'awaitingRpe' : 'abandonedLate';
   const isAtMinimum = change.reason === 'regress' && change.from === change.to;
   return isAtMinimum ? `atMinimum.${change.cause}` : change.cause;

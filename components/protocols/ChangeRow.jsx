@@ -19,13 +19,11 @@ function getBadge({ from, to }) {
   return to > from ? { icon: faArrowUp, tone: 'success' } : { icon: faArrowDown, tone: 'warning' };
 }
 
-function formatDescription(change, units) {
-  const cause = formatChangeCause(change);
-  if (change.from === change.to) return cause;
-  return t('protocolDetail.valuesAndCause', {
-    from: formatVariableValue(change.variable, change.from, units),
-    to: formatVariableValue(change.variable, change.to, units),
-    cause,
+function formatChangedValues({ variable, from, to }, units) {
+  if (from === to) return null;
+  return t('protocolDetail.changedValues', {
+    from: formatVariableValue(variable, from, units),
+    to: formatVariableValue(variable, to, units),
   });
 }
 
@@ -33,10 +31,12 @@ function formatDescription(change, units) {
 export default function ChangeRow({ change, units, currentDate, onPress }) {
   const summary = formatChangeSummary(change);
   const date = formatRelativeDate(change.localDate, currentDate);
-  const description = formatDescription(change, units);
+  const changedValues = formatChangedValues(change, units);
+  const cause = formatChangeCause(change);
+  const label = [summary, date, changedValues, cause].filter(Boolean).join('. ');
 
   return (
-    <Card label={`${summary}, ${date}. ${description}`} onPress={onPress} style={styles.card}>
+    <Card label={label} onPress={onPress} style={styles.card}>
       <IconBadge {...getBadge(change)} />
       <View style={styles.text}>
         <Row style={styles.header}>
@@ -47,8 +47,9 @@ export default function ChangeRow({ change, units, currentDate, onPress }) {
             {date}
           </AppText>
         </Row>
+        {changedValues && <AppText variant="captionBold">{changedValues}</AppText>}
         <AppText variant="caption" color="textSecondary">
-          {description}
+          {cause}
         </AppText>
       </View>
       {onPress && <Icon icon={faChevronRight} size={14} color="textSecondary" />}

@@ -2,7 +2,7 @@ import { t } from '../../utils/i18n';
 import ConfirmSheet from '../ui/ConfirmSheet';
 
 /** Shows the pending confirmation of `sessionStart`, the result of `useSessionStart`. */
-export default function StartConfirmationSheet({ sessionStart }) {
+export default function StartConfirmationSheet({ sessionStart, children }) {
   const { confirmation, confirmStart, cancelStart } = sessionStart;
   if (confirmation === null) return null;
   return (
@@ -14,6 +14,8 @@ export default function StartConfirmationSheet({ sessionStart }) {
       isDestructive={confirmation === 'warningSigns'}
       onConfirm={confirmStart}
       onCancel={cancelStart}
-    />
+    >
+      {children}
+    </ConfirmSheet>
   );
 }

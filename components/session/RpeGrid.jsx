@@ -6,8 +6,8 @@ import { createThemedStyles } from '../../utils/theme';
 import AppText from '../ui/AppText';
 import Touchable from '../ui/Touchable';
 
-/** From this RPE up, a button names the time that was left in the last hang. */
-const MIN_RESERVE_RPE = 7;
+/** From this RPE up, a button also names what was left in reserve. */
+const MIN_RESERVE_RPE = 6;
 const CELL_PADDING = 4;
 
 /** Eleven large radio buttons, in rows of three. A label that needs more room widens its button. */

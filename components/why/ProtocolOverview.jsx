@@ -24,6 +24,7 @@ export default function ProtocolOverview({ baseline, protocolState, units }) {
         color={bandColor}
         overline={t('why.protocolOverline')}
         title={formatProtocolName(protocolId)}
+        titleVariant="title"
         drawing={drawing}
       >
         <AppText color="onBand">{t(`why.${protocolId}.tagline`)}</AppText>
