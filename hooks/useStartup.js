@@ -13,10 +13,12 @@ async function attemptStartup(adapters) {
 /** Runs `startApp`. `result` and `error` are both null until it settles. */
 export function useStartup(adapters) {
   const [outcome, setOutcome] = useState({ result: null, error: null });
+  // An effect can run again, but the database must be opened only once.
+  const [firstAttempt] = useState(() => attemptStartup(adapters));
 
   useEffect(() => {
-    attemptStartup(adapters).then(setOutcome);
-  }, [adapters]);
+    firstAttempt.then(setOutcome);
+  }, [firstAttempt]);
 
   /** Resolves to whether the app started. */
   async function retryStartup() {

@@ -69,7 +69,7 @@ export default function DeleteDataScreen({ navigation }) {
         icon={faCreditCard}
         title={t('deleteData.billingTitle')}
         message={t('deleteData.billingMessage', { store: getStoreName() })}
-        onPress={() => openSubscriptionSettings(entitlement?.productId)}
+        onPress={hasAccess ? () => openSubscriptionSettings(entitlement.productId) : undefined}
       />
       {isConfirming && (
         <ConfirmSheet
