@@ -44,16 +44,6 @@ export default function DeleteDataScreen({ navigation }) {
 
   return (
     <Screen title={t('deleteData.title')} onBack={navigation.goBack} footer={footer}>
-      <Band
-        color="bandNeutral"
-        overline={t('deleteData.overline')}
-        title={t('deleteData.heading')}
-        titleVariant="title"
-        drawing="warningSign"
-      >
-        <AppText color="onBand">{t('deleteData.message')}</AppText>
-        <RecordCounts counts={counts} />
-      </Band>
       {hasAccess && (
         <ListGroup>
           <ListRow
@@ -64,6 +54,16 @@ export default function DeleteDataScreen({ navigation }) {
           />
         </ListGroup>
       )}
+      <Band
+        color="bandNeutral"
+        overline={t('deleteData.overline')}
+        title={t('deleteData.heading')}
+        titleVariant="title"
+        drawing="warningSign"
+      >
+        <AppText color="onBand">{t('deleteData.message')}</AppText>
+        <RecordCounts counts={counts} />
+      </Band>
       <Notice
         tone="warning"
         icon={faCreditCard}

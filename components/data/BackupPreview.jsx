@@ -22,6 +22,14 @@ export default function BackupPreview({ backup, hasPlan }) {
 
   return (
     <>
+      {newerRecordCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={faTriangleExclamation}
+          title={t('restoreBackup.newerRecordsTitle')}
+          message={t('restoreBackup.newerRecords', { count: newerRecordCount })}
+        />
+      )}
       <Band
         color="bandProgress"
         overline={t('restoreBackup.createdOn')}
@@ -33,14 +41,6 @@ export default function BackupPreview({ backup, hasPlan }) {
         </AppText>
         <RecordCounts counts={counts} />
       </Band>
-      {newerRecordCount > 0 && (
-        <Notice
-          tone="warning"
-          icon={faTriangleExclamation}
-          title={t('restoreBackup.newerRecordsTitle')}
-          message={t('restoreBackup.newerRecords', { count: newerRecordCount })}
-        />
-      )}
       {hasPlan && (
         <Card
           title={t('restoreBackup.comparisonTitle')}

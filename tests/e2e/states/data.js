@@ -99,7 +99,7 @@ export default [
     name: 'recovery-start-again',
     options: { databaseFault: 'open' },
     prepareState: (page) => pressButton(page, 'Start again'),
-    expectedText: 'Erase the log and start again?',
+    expectedText: 'Erase your log?',
   },
   {
     name: 'recovery-newer-version',
