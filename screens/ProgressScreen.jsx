@@ -3,20 +3,19 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../assets/theme/tokens';
 import BaselineTrendCard from '../components/progress/BaselineTrendCard';
-import MonthCalendar from '../components/progress/MonthCalendar';
-import PersonalBestsCard from '../components/progress/PersonalBestsCard';
 import ProtocolTrendCard from '../components/progress/ProtocolTrendCard';
 import ReadinessTrendCard from '../components/progress/ReadinessTrendCard';
 import IllustratedMessage from '../components/ui/IllustratedMessage';
 import QueryFallback from '../components/ui/QueryFallback';
 import Screen from '../components/ui/Screen';
 import SegmentedControl from '../components/ui/SegmentedControl';
-import { getMonthStart } from '../domain/months';
+import { combineQueries } from '../hooks/combineQueries';
 import { useOpenRecord } from '../hooks/useOpenRecord';
-import { useProgress } from '../hooks/useProgress';
+import { useScreenQuery } from '../hooks/useScreenQuery';
 import { useTrainingData } from '../hooks/useTrainingData';
-import { PROGRESS_RANGE_IDS } from '../services/progress';
+import { loadProgressOverview, loadProtocolTrend, PROGRESS_RANGE_IDS } from '../services/progress';
 import { t } from '../utils/i18n';
+import CalendarAndBests from './progress/CalendarAndBests';
 
 /** Charts of strength, sessions and readiness, a month calendar, and the personal bests. */
 export default function ProgressScreen({ navigation }) {
@@ -25,14 +24,12 @@ export default function ProgressScreen({ navigation }) {
   const openRecord = useOpenRecord();
   const [rangeId, setRangeId] = useState('threeMonths');
   const [protocolId, setProtocolId] = useState(null);
-  const [monthStart, setMonthStart] = useState(getMonthStart(currentDate));
-  const query = useProgress({ rangeId, protocolId, monthStart });
+  // Two queries, so that a change of protocol does not read years of check-ins again.
+  const overviewQuery = useScreenQuery(loadProgressOverview, { rangeId });
+  const trendQuery = useScreenQuery(loadProtocolTrend, { rangeId, protocolId });
+  const query = combineQueries([overviewQuery, trendQuery]);
 
-  function openBest({ kind, recordId }) {
-    openRecord({ kind: kind === 'baseline' ? 'baseline' : 'session', record: { id: recordId } });
-  }
-
-  function renderCards({ overview, trend, month }) {
+  function renderCards([overview, trend]) {
     const allTimeAction = {
       label: t('progress.showAllTime'),
       onPress: () => setRangeId('allTime'),
@@ -81,12 +78,7 @@ export default function ProgressScreen({ navigation }) {
             onOpenRecord={(record) => openRecord({ kind: 'checkIn', record })}
           />
         )}
-        <MonthCalendar month={month} currentDate={currentDate} onSelectMonth={setMonthStart} />
-        <PersonalBestsCard
-          personalBests={overview.personalBests}
-          units={profile.units}
-          onOpenBest={openBest}
-        />
+        <CalendarAndBests />
       </ScrollView>
     );
   }

@@ -30,7 +30,7 @@ async function readDateRange(connection, rangeId, currentDate) {
   return { startDate, endDate, hasEarlierRecords: firstDate < startDate };
 }
 
-/** Returns a range's tests and check-ins, the last test before it, and the all-time bests. */
+/** Returns the `baselineTests` and `checkIns` of a `dateRange`, and the last test before it. */
 export function loadProgressOverview({ database, clock }, { rangeId }) {
   return database.read(async (connection) => {
     const dateRange = await readDateRange(connection, rangeId, clock.getLocalDate());
@@ -40,7 +40,6 @@ export function loadProgressOverview({ database, clock }, { rangeId }) {
       baselineTests: baselineTests.filter(({ localDate }) => localDate >= dateRange.startDate),
       precedingTest: baselineTests.findLast(({ localDate }) => localDate < dateRange.startDate),
       checkIns: await selectCheckInSeries(connection, dateRange),
-      personalBests: await readPersonalBests(connection),
     };
   });
 }
@@ -107,4 +106,8 @@ export function loadCalendarMonth({ database, clock }, { monthStart }) {
       hasNextMonth: dateRange.endDate < currentDate,
     };
   });
+}
+
+export function loadPersonalBests({ database }) {
+  return database.read(readPersonalBests);
 }

@@ -9,7 +9,7 @@ function createProgressState(name, { scenario, radioNames = [], expectedText }) 
 }
 
 export default [
-  createProgressState('three-months', { scenario: 'six-months', expectedText: 'Working load' }),
+  createProgressState('three-months', { scenario: 'six-months', expectedText: 'Total load' }),
   createProgressState('four-weeks-rpe', {
     scenario: 'six-months',
     radioNames: ['4 weeks', 'Power Endurance', /^RPE/],
