@@ -82,7 +82,7 @@ export function getPreviousStep(draft) {
 
 /** Opens the next attempt with its suggested load. */
 export function prepareAttempt(draft, profile) {
-  const { addedKg } = suggestNextAttempt(draft.attempts, profile);
+  const { addedKg } = suggestNextAttempt(draft, profile);
   return { ...draft, step: 'attemptSetup', addedKg };
 }
 

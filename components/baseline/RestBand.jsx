@@ -53,5 +53,5 @@ const useStyles = createThemedStyles((palette) => ({
   },
   text: { flex: 1, gap: 2 },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
-  digits: { bottom: 2, fontVariant: ['tabular-nums'] },
+  digits: { bottom: 2, fontSize: 48, fontVariant: ['tabular-nums'] },
 }));

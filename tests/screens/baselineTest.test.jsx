@@ -1,0 +1,282 @@
+import { screen } from '@testing-library/react-native';
+import {
+  FINISHED_DRAFT,
+  finishTest,
+  holdAttempt,
+  openFirstAttempt,
+  openWarmUp,
+  pressStepAction,
+  renderFirstTest,
+  runRepeater,
+} from '../helpers/baselineSteps';
+import { doublePressButton, enterText, pressButton, pressControl } from '../helpers/renderApp';
+import { failWrites, readProtocolState, readRecords } from '../helpers/testContext';
+import { runTimerFor, tapTimer } from '../helpers/timerSteps';
+
+const FIRST_RESULT = { step: 'attemptResult', addedKg: 0 };
+const FIFTH_RESULT = { ...FIRST_RESULT, attempts: Array(4).fill({ addedKg: 5, isHeld: false }) };
+const REPEATER_REST = { step: 'repeaterSetup', attempts: FINISHED_DRAFT.attempts };
+
+function queryHeading(name) {
+  return screen.queryByRole('heading', { name });
+}
+
+describe('before the attempts', () => {
+  test.each([
+    [0.5, 1],
+    [1, 0],
+  ])('%d years of climbing shows %i cautions', async (yearsClimbing, expectedCount) => {
+    await renderFirstTest({ profile: { yearsClimbing } });
+
+    expect(screen.queryAllByText('Under a year of climbing')).toHaveLength(expectedCount);
+  });
+
+  test('the equipment answers shape the first set-up', async () => {
+    await renderFirstTest({ profile: { maxGrade: 'V1' } });
+    await pressStepAction('I am 18+ and pain-free');
+    await pressControl('radio', 'Feet on a bathroom scale');
+    await pressControl('radio', '2.5 kg');
+
+    await pressStepAction('Continue');
+    await pressStepAction('Already warm');
+
+    expect(screen.getByText('Pull until the scale reads 20 kg.')).toBeOnTheScreen();
+  });
+
+  test('the timed warm-up leads to the first attempt', async () => {
+    await renderFirstTest();
+    await openWarmUp();
+    await pressStepAction('Start warm-up');
+
+    await runTimerFor(300);
+
+    expect(screen.getByText('Attempt 1 of 5')).toBeOnTheScreen();
+  });
+});
+
+describe('attempts', () => {
+  test.each([
+    [5, 'Set your load'],
+    [13, 'How did it go?'],
+  ])('a tap %i s into the timer leads to "%s"', async (elapsedSec, expectedHeading) => {
+    await renderFirstTest();
+    await openFirstAttempt();
+    await pressStepAction('Start hang');
+    await runTimerFor(elapsedSec);
+
+    await tapTimer();
+
+    expect(queryHeading(expectedHeading)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['kg', 'Add 12 kg to your harness.'],
+    ['lb', 'Add 20 lb to your harness.'],
+  ])('holding 5 %s suggests a heavier load', async (units, expectedSetup) => {
+    await renderFirstTest({ profile: { units } });
+    await openFirstAttempt();
+
+    await holdAttempt('5');
+
+    expect(screen.getByText(expectedSetup)).toBeOnTheScreen();
+  });
+
+  test('the 3 min rest counts from the end of the hang', async () => {
+    await renderFirstTest({ draft: FIRST_RESULT });
+    await runTimerFor(40);
+
+    await pressButton('Held 10 s');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('2:20');
+  });
+
+  test('the next hang can start when the rest ends', async () => {
+    await renderFirstTest({ draft: FIRST_RESULT });
+    await pressButton('Held 10 s');
+
+    await runTimerFor(180);
+
+    expect(screen.getByRole('button', { name: 'Start hang' })).toBeOnTheScreen();
+  });
+
+  test('the rest keeps running while the set-up guide is open', async () => {
+    await renderFirstTest({ draft: FIRST_RESULT });
+    await pressButton('Held 10 s');
+    await pressButton(/^Add 7 kg/);
+
+    await runTimerFor(60);
+    await pressButton('Back');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('2:00');
+  });
+
+  test('the second tap of a double tap does not answer the next step', async () => {
+    await renderFirstTest({ draft: FIRST_RESULT });
+
+    await pressButton('Held 10 s');
+    await pressButton('Skip the rest');
+
+    expect(queryHeading('Rest')).toBeOnTheScreen();
+  });
+
+  test('cannot stop before an attempt is held', async () => {
+    await renderFirstTest({ draft: FIRST_RESULT });
+
+    await pressButton('Came off early');
+
+    expect(screen.queryByRole('button', { name: 'That was my best' })).toBeNull();
+  });
+
+  test.each([
+    ['Weight added', 'Added weight', '151', 'Enter a value from 0 to 150.'],
+    ['Weight removed', 'Removed weight', '56', 'Enter a value from 0 to 55.'],
+  ])('%s has a limit', async (direction, label, text, expectedMessage) => {
+    await renderFirstTest({ draft: FIRST_RESULT });
+    await pressControl('radio', direction);
+
+    await enterText(label, text);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(screen.getByRole('button', { name: 'Held 10 s' })).toBeDisabled();
+  });
+
+  test('the last attempt can be corrected', async () => {
+    await renderFirstTest({ draft: FIRST_RESULT });
+    await pressButton('Held 10 s');
+
+    await pressButton('Correct attempt 1');
+    await pressStepAction('Came off early');
+
+    expect(screen.getByLabelText('Attempt 1: Body weight, Came off')).toBeOnTheScreen();
+  });
+
+  test('a held fifth attempt leads to 5 min of rest', async () => {
+    await renderFirstTest({ draft: FIFTH_RESULT });
+
+    await pressButton('Held 10 s');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('5:00');
+  });
+
+  test('five failed attempts lead to a retry with more assistance', async () => {
+    await renderFirstTest({ draft: FIFTH_RESULT });
+    await pressButton('Came off early');
+
+    await pressStepAction('Try again');
+
+    expect(screen.getByText('Next: Attempt 1')).toBeOnTheScreen();
+    expect(screen.getByText('Hang 10.5 kg on the pulley.')).toBeOnTheScreen();
+  });
+
+  test('a failed write keeps the typed load', async () => {
+    const context = await renderFirstTest();
+    await openFirstAttempt();
+    failWrites(context);
+
+    await holdAttempt('12');
+
+    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Added weight')).toHaveDisplayValue('12');
+  });
+});
+
+describe('the repeater', () => {
+  test('is set up at 60% of the best total', async () => {
+    await renderFirstTest({ draft: REPEATER_REST });
+
+    expect(screen.getByText('Hang 19.5 kg on the pulley.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [16, '0'],
+    [36, '2'],
+    [38, '3'],
+  ])('a tap after %i s counts %s full hangs', async (durationSec, expectedCount) => {
+    await renderFirstTest({ draft: REPEATER_REST });
+
+    await runRepeater(durationSec);
+
+    expect(screen.getByLabelText('Full hangs')).toHaveDisplayValue(expectedCount);
+  });
+
+  test('stores a corrected count', async () => {
+    const context = await renderFirstTest({ draft: { ...FINISHED_DRAFT, step: 'repeaterResult' } });
+    await pressButton('Decrease Full hangs');
+
+    await pressStepAction('See my plan');
+    await pressStepAction('Save my plan');
+
+    expect((await readRecords(context)).BaselineTest).toMatchObject([{ repeaterReps: 13 }]);
+  });
+});
+
+describe('the plan', () => {
+  test('10 kg removed, entered without a minus key, gives Max Strength 48.0 kg', async () => {
+    const context = await renderFirstTest({ draft: FIRST_RESULT });
+    await pressControl('radio', 'Weight removed');
+    await enterText('Removed weight', '10');
+    await pressButton('Held 10 s');
+    await finishTest();
+
+    await pressStepAction('Save my plan');
+
+    const { BaselineTest } = await readRecords(context);
+    expect(BaselineTest).toMatchObject([{ maxAddedKg: -10, maxPctBW: 85.7 }]);
+    expect((await readProtocolState(context, 'max')).loadKg).toBe(48);
+  });
+
+  test('previews the load of each protocol', async () => {
+    await renderFirstTest({ draft: FINISHED_DRAFT });
+
+    expect(screen.getByText('67.0 kg total (−3 kg assisted)')).toBeOnTheScreen();
+    expect(screen.getByText('50.5 kg total (−19.5 kg assisted)')).toBeOnTheScreen();
+    expect(screen.getByText('33.5 kg total (−36.5 kg assisted)')).toBeOnTheScreen();
+  });
+
+  test('Why shows the unsaved numbers', async () => {
+    await renderFirstTest({ draft: FINISHED_DRAFT });
+
+    await pressButton('Why Max Strength');
+
+    expect(screen.getByText(/84\.0 kg/)).toBeOnTheScreen();
+  });
+
+  test('stores changed training days', async () => {
+    const context = await renderFirstTest({ draft: FINISHED_DRAFT });
+    await pressButton('Change training days');
+    await pressControl('radio', /^Sunday.*Capacity/);
+    await pressButton('Done');
+
+    await pressButton('Save my plan');
+
+    const [plan] = (await readRecords(context)).Plan;
+    expect(plan.weeklySchedule).toEqual(['capacity', 'max', null, 'power', null, 'capacity', null]);
+  });
+
+  test('stores the equipment answers', async () => {
+    const profileChanges = { assistMethod: 'scale', weightStepKg: 2.5 };
+    const context = await renderFirstTest({ draft: { ...FINISHED_DRAFT, profileChanges } });
+
+    await pressButton('Save my plan');
+
+    expect((await readRecords(context)).Profile).toMatchObject([profileChanges]);
+  });
+
+  test('a double tap on Save stores one test', async () => {
+    const context = await renderFirstTest({ draft: FINISHED_DRAFT });
+
+    await doublePressButton('Save my plan');
+
+    expect((await readRecords(context)).BaselineTest).toHaveLength(1);
+  });
+
+  test('a failed write shows an error and keeps the preview', async () => {
+    const context = await renderFirstTest({ draft: FINISHED_DRAFT });
+    failWrites(context);
+
+    await pressButton('Save my plan');
+
+    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+    expect(queryHeading('Your plan')).toBeOnTheScreen();
+  });
+});
