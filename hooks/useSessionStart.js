@@ -3,7 +3,11 @@ import { useState } from 'react';
 import { isProtocolHidden } from '../domain/readiness';
 import { isHardProtocol } from '../domain/schedule';
 import { listStartConfirmations } from '../domain/sessionStart';
+import { useServiceContext } from './useServiceContext';
 import { useTrainingData } from './useTrainingData';
+
+// Consecutive confirmations share one button, so a double tap would otherwise answer two.
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * The only way to start a session, warm-up or retest, so that each passes the same checks. Pass the
@@ -11,6 +15,7 @@ import { useTrainingData } from './useTrainingData';
  */
 export function useSessionStart() {
   const navigation = useNavigation();
+  const { clock } = useServiceContext();
   const { restRecommendation, calendar, currentDate } = useTrainingData();
   const [request, setRequest] = useState(null);
   const isRetestAvailable = !isProtocolHidden('max', restRecommendation);
@@ -28,7 +33,7 @@ export function useSessionStart() {
     // A second tap can land while the screen slides away.
     if (!navigation.isFocused()) return;
     const confirmations = listStartConfirmations({ ...calendar, isHard, restRecommendation });
-    continueRequest({ route, session, confirmations, date: currentDate });
+    continueRequest({ route, session, confirmations, date: currentDate, lockedUntilMs: 0 });
   }
 
   return {
@@ -38,7 +43,13 @@ export function useSessionStart() {
     requestedSession: request?.session ?? null,
     cancelStart: () => setRequest(null),
     confirmStart() {
-      continueRequest({ ...request, confirmations: request.confirmations.slice(1) });
+      const timeMs = clock.getMonotonicMs();
+      if (timeMs < request.lockedUntilMs) return;
+      continueRequest({
+        ...request,
+        confirmations: request.confirmations.slice(1),
+        lockedUntilMs: timeMs + DOUBLE_TAP_INTERVAL_MS,
+      });
     },
     /** `plannedDate` is the date of the planned session, or null for an extra session. */
     startSession({ protocolId, plannedDate = null, hasWarmUp = false }) {

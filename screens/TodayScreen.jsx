@@ -70,7 +70,7 @@ export default function TodayScreen({ navigation }) {
         </DoneCard>
       );
     }
-    // No session is in reach when the clock is set to weeks before the first plan.
+    // nextSession is null when the system date is weeks before the first plan's startsOn.
     if (!proposal) return null;
     return (
       <SessionCard

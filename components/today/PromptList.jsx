@@ -3,7 +3,7 @@ import InterruptionCard from './InterruptionCard';
 import SuggestionCard from './SuggestionCard';
 import UnratedSessionCard from './UnratedSessionCard';
 
-/** Everything that is worth settling before Start. `actions` come from `usePromptActions`. */
+/** The notices and the suggestion above the day's card. `actions` come from `usePromptActions`. */
 export default function PromptList({ trainingData, actions, onRate, onMove }) {
   const { interruption, unratedSession, suggestion, dailyPlan } = trainingData;
   // Once the day is done, DoneCard asks for the rating.

@@ -6,7 +6,7 @@ import { t } from '../../utils/i18n';
 import { createThemedStyles } from '../../utils/theme';
 import Button from '../ui/Button';
 
-/** The quiet actions under the day's card. Moving needs a `movableSession`. */
+/** The secondary actions under the day's card. Moving needs a `movableSession`. */
 export default function QuickActions({ movableSession, onMove, onLogTweak }) {
   const styles = useStyles();
   return (

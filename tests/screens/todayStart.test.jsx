@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { saveCheckIn } from '../../services/checkIns';
 import {
+  advanceTime,
   doublePressButton,
   launchApp,
   pressButton,
@@ -152,10 +153,21 @@ describe('the rest override', () => {
   test('starts once the risk is accepted', async () => {
     await openOverride('warning-signs');
     await pressButton('Train anyway');
+    await advanceTime(400);
 
     await pressButton('I accept the risk');
 
     expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
+
+  test('ignores the second tap of a double tap, which lands on the risk', async () => {
+    await openOverride('warning-signs');
+    await pressButton('Train anyway');
+    await advanceTime(200);
+
+    await pressButton('I accept the risk');
+
+    expect(screen.queryByRole('timer')).toBeNull();
   });
 
   test('closes when its day ends', async () => {
