@@ -66,7 +66,7 @@ export default function PaywallScreen({ navigation }) {
   );
 
   return (
-    <PaywallLayout hero={hero} footer={footer}>
+    <PaywallLayout hero={hero} footer={footer} isContentFlexible={status !== 'offers'}>
       {status === 'offers' ? (
         <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.offers}>
           {offers.map((offer) => (

@@ -54,7 +54,7 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 14,
-    paddingVertical: 10,
+    paddingVertical: SPACING.compact,
     borderRadius: RADIUS.card,
     borderWidth: 2,
     borderColor: palette.border,

@@ -6,15 +6,11 @@ import Button from '../ui/Button';
 
 /** The button that buys `offer`, above the billing terms that both stores require beside it. */
 export default function PurchaseAction({ offer, isBusy, isDisabled, onPurchase }) {
-  const { action, summary, terms } = t(
-    offer.trialDays ? 'paywall.withTrial' : 'paywall.withoutTrial',
-    {
-      returnObjects: true,
-      trialDays: offer.trialDays,
-      price: formatOfferPrice(offer),
-      store: getStoreName(),
-    },
-  );
+  const { action, summary } = t(offer.trialDays ? 'paywall.withTrial' : 'paywall.withoutTrial', {
+    returnObjects: true,
+    trialDays: offer.trialDays,
+    price: formatOfferPrice(offer),
+  });
 
   return (
     <>
@@ -29,7 +25,7 @@ export default function PurchaseAction({ offer, isBusy, isDisabled, onPurchase }
           {summary}
         </AppText>
         <AppText variant="caption" color="textSecondary" align="center">
-          {terms}
+          {t('paywall.renewalTerms', { store: getStoreName() })}
         </AppText>
       </View>
     </>

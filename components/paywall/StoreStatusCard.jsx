@@ -52,7 +52,6 @@ export default function StoreStatusCard({ status }) {
 }
 
 const styles = StyleSheet.create({
-  // As high as two offers, so that the page barely moves when they arrive.
-  card: { minHeight: 162, alignItems: 'center', justifyContent: 'center' },
+  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   text: { alignSelf: 'stretch', gap: 2 },
 });

@@ -32,7 +32,7 @@ export default function BodyWeightSheet({ profile, protocolStates, isSaving, onS
     <BottomSheet title={t('settings.bodyWeight.label')} onClose={onClose} footer={footer}>
       <Card>
         <WeightStepper
-          label={t('settings.bodyWeight.label')}
+          label={t('settings.bodyWeight.field')}
           valueKg={bodyWeightKg}
           onChange={setBodyWeightKg}
           rangeKg={BODY_WEIGHT_KG}

@@ -43,7 +43,7 @@ export default [
     options: { scenario: 'extreme-values' },
     async prepareState(page) {
       await openSetting(page, /^Body weight/);
-      await page.getByRole('textbox', { name: 'Body weight' }).fill('450');
+      await page.getByRole('textbox', { name: 'Your weight' }).fill('450');
     },
     expectedText: 'Enter a value from',
   },
