@@ -5,7 +5,7 @@ import { formatSignedWeight, formatWeight } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import Card from '../ui/Card';
 import Notice from '../ui/Notice';
-import ComparisonRows from './ComparisonRows';
+import ValueRow from '../ui/ValueRow';
 
 function formatValues({ bodyWeightKg, maxAddedKg, maxPctBW, edgeMm, repeaterReps }, units) {
   return {
@@ -20,16 +20,21 @@ function formatValues({ bodyWeightKg, maxAddedKg, maxPctBW, edgeMm, repeaterReps
 
 /** Every value of a test, with its change since `previousBaseline` unless that is null. */
 export default function BaselineValuesCard({ baseline, previousBaseline, units, currentDate }) {
+  const previousValues = formatValues(previousBaseline ?? baseline, units);
   const subtitle =
     previousBaseline &&
     t('baselineResult.comparedWith', { date: formatDate(previousBaseline.localDate, currentDate) });
 
   return (
     <Card title={t('baselineResult.title')} subtitle={subtitle}>
-      <ComparisonRows
-        values={formatValues(baseline, units)}
-        previousValues={formatValues(previousBaseline ?? baseline, units)}
-      />
+      {Object.entries(formatValues(baseline, units)).map(([label, value]) => (
+        <ValueRow
+          key={label}
+          label={label}
+          value={value}
+          previousValue={previousValues[label] === value ? undefined : previousValues[label]}
+        />
+      ))}
       {previousBaseline && previousBaseline.edgeMm !== baseline.edgeMm && (
         <Notice message={t('baselineResult.differentEdge')} />
       )}

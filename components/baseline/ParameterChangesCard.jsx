@@ -1,8 +1,9 @@
 import { getVariableValue, listAdjustableVariables } from '../../domain/protocols';
 import { formatEdge, formatVariableValue } from '../../utils/formatTraining';
 import { t } from '../../utils/i18n';
+import AppText from '../ui/AppText';
 import Card from '../ui/Card';
-import ComparisonRows from './ComparisonRows';
+import ValueRow from '../ui/ValueRow';
 
 function formatParameters(protocolState, units) {
   const variableEntries = listAdjustableVariables(protocolState.protocolId).map((variable) => [
@@ -15,14 +16,19 @@ function formatParameters(protocolState, units) {
   };
 }
 
-/** A protocol's parameters before and after a retest. */
+/** The parameters of a protocol that a retest changes, before and after. */
 export default function ParameterChangesCard({ protocolState, previousState, units }) {
+  const previousValues = formatParameters(previousState, units);
+  const changedEntries = Object.entries(formatParameters(protocolState, units)).filter(
+    ([label, value]) => value !== previousValues[label],
+  );
+
   return (
     <Card>
-      <ComparisonRows
-        values={formatParameters(protocolState, units)}
-        previousValues={formatParameters(previousState, units)}
-      />
+      {changedEntries.map(([label, value]) => (
+        <ValueRow key={label} label={label} value={value} previousValue={previousValues[label]} />
+      ))}
+      {changedEntries.length === 0 && <AppText color="textSecondary">{t('change.none')}</AppText>}
     </Card>
   );
 }

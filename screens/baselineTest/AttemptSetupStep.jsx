@@ -15,16 +15,18 @@ export default function AttemptSetupStep({ test }) {
   const { draft, profile } = test;
   const { attempts, addedKg } = draft;
   const suggestion = suggestNextAttempt(draft, profile);
+  const isLimitFound = suggestion.reason === 'limitFound';
   const isSuggestedLoad = addedKg === suggestion.addedKg;
 
   const startAction = {
     label: t('baselineTest.attemptSetup.start'),
+    variant: isLimitFound ? 'secondary' : 'primary',
     isDisabled: addedKg === null,
     onPress: () => test.openStep('attemptTimer'),
   };
   const finishAction = {
     label: t('baselineTest.attemptSetup.finish'),
-    variant: 'secondary',
+    variant: isLimitFound ? 'primary' : 'secondary',
     onPress: () => test.saveDraft({ step: 'repeaterSetup' }),
   };
 

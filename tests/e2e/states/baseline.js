@@ -129,7 +129,7 @@ const FIRST_TEST_STATES = [
       await runRepeater(page);
       await tapTimer(page);
     },
-    expectedText: 'How many reps?',
+    expectedText: 'Your count',
   },
   { name: 'baseline-plan', prepareState: openPlanPreview, expectedText: 'Save my plan' },
   {
