@@ -8,6 +8,7 @@ import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import IconBadge from '../ui/IconBadge';
 import { describeEntry } from './describeEntry';
+import RecordSummary from './RecordSummary';
 
 /** One record of the history. The first of a day carries that day's heading. */
 export default function HistoryRow({ entry, isFirstOfDay, currentDate, units, onOpen }) {
@@ -32,12 +33,7 @@ export default function HistoryRow({ entry, isFirstOfDay, currentDate, units, on
         ) : (
           <IconBadge {...badge} />
         )}
-        <View style={styles.text}>
-          <AppText variant="bodyBold">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {summary}
-          </AppText>
-        </View>
+        <RecordSummary title={title} summary={summary} />
         <View style={styles.figure}>
           <AppText variant="heading">{figure}</AppText>
           <AppText
@@ -58,7 +54,6 @@ const styles = StyleSheet.create({
   item: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.compact },
   heading: { paddingVertical: SPACING.compact },
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.gap },
-  text: { flex: 1 },
   figure: { minWidth: 36, alignItems: 'center' },
   figureCaption: { marginTop: -3 },
 });

@@ -1,19 +1,17 @@
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import { View } from 'react-native';
-import { MAX_FONT_SCALE, RADIUS, TARGET_SIZE } from '../../assets/theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../assets/theme/tokens';
 import { DAYS_PER_WEEK, getWeekday, WEEKDAYS_FROM_MONDAY } from '../../domain/dates';
 import { getNextMonthStart, getPreviousMonthStart } from '../../domain/months';
 import { formatDatePattern } from '../../utils/formatTime';
 import { t } from '../../utils/i18n';
-import { createThemedStyles } from '../../utils/theme';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
-import Icon from '../ui/Icon';
 import Row from '../ui/Row';
-import Touchable from '../ui/Touchable';
 import CalendarDay from './CalendarDay';
 import CalendarLegend from './CalendarLegend';
+import MonthButton from './MonthButton';
 
 /** Returns rows from Monday to Sunday, with null for the days of other months. */
 function listWeeks(days) {
@@ -28,7 +26,6 @@ function listWeeks(days) {
 
 /** The training and check-ins of one month. `month` comes from `loadCalendarMonth`. */
 export default function MonthCalendar({ month, currentDate, onSelectMonth }) {
-  const styles = useStyles();
   const { monthStart, days } = month;
 
   return (
@@ -37,22 +34,18 @@ export default function MonthCalendar({ month, currentDate, onSelectMonth }) {
         <AppText variant="heading" role="heading" aria-live="polite" style={styles.title}>
           {formatDatePattern(monthStart, 'MMMM yyyy')}
         </AppText>
-        <Touchable
+        <MonthButton
+          icon={faChevronLeft}
           label={t('calendar.previousMonth')}
           isDisabled={!month.hasPreviousMonth}
           onPress={() => onSelectMonth(getPreviousMonthStart(monthStart))}
-          style={styles.monthButton}
-        >
-          <Icon icon={faChevronLeft} size={16} />
-        </Touchable>
-        <Touchable
+        />
+        <MonthButton
+          icon={faChevronRight}
           label={t('calendar.nextMonth')}
           isDisabled={!month.hasNextMonth}
           onPress={() => onSelectMonth(getNextMonthStart(monthStart))}
-          style={styles.monthButton}
-        >
-          <Icon icon={faChevronRight} size={16} />
-        </Touchable>
+        />
       </Row>
       <View style={styles.grid}>
         <View aria-hidden style={styles.week}>
@@ -84,18 +77,10 @@ export default function MonthCalendar({ month, currentDate, onSelectMonth }) {
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   header: { gap: 6 },
   title: { flex: 1 },
-  monthButton: {
-    width: TARGET_SIZE.minimum,
-    height: TARGET_SIZE.minimum,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.surfaceMuted,
-  },
   grid: { gap: 4 },
   week: { flexDirection: 'row', gap: 3 },
   column: { flex: 1 },
-}));
+});

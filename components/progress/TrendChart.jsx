@@ -1,13 +1,12 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../assets/theme/tokens';
 import { joinPhrases } from '../../utils/formatRecordSummary';
 import { formatRelativeDate } from '../../utils/formatTime';
 import { t } from '../../utils/i18n';
 import { createThemedStyles } from '../../utils/theme';
 import LineChart from '../charts/LineChart';
-import AppText from '../ui/AppText';
+import RecordSummary from '../history/RecordSummary';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 import EmptyTrend from './EmptyTrend';
@@ -55,12 +54,7 @@ export default function TrendChart({
         onPress={() => onOpenRecord(selectedPoint.record)}
         style={styles.selection}
       >
-        <View style={styles.text}>
-          <AppText variant="bodyBold">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {summary}
-          </AppText>
-        </View>
+        <RecordSummary title={title} summary={summary} />
         <Icon icon={faChevronRight} size={14} color="textSecondary" />
       </Touchable>
     </>
@@ -77,5 +71,4 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: RADIUS.control,
     backgroundColor: palette.surfaceMuted,
   },
-  text: { flex: 1 },
 }));
