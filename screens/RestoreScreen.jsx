@@ -37,32 +37,35 @@ export default function RestoreScreen({ navigation }) {
     });
   }
 
-  // Restore is last, so that a double tap on it lands on the sheet's Cancel and not on its confirm.
-  const footer = (
-    <>
-      <Button
-        label={hasPickedFile ? t('restoreBackup.chooseAnotherFile') : t('restoreBackup.chooseFile')}
-        variant={backup ? 'text' : 'primary'}
-        icon={faFolderOpen}
-        isBusy={isPicking}
-        isDisabled={restoreAction.isPending}
-        onPress={pickFile}
-      />
-      {backup && (
-        <Button
-          label={t('restoreBackup.action')}
-          isBusy={restoreAction.isPending}
-          isDisabled={isPicking}
-          onPress={hasPlan ? () => setIsConfirming(true) : handleRestore}
-        />
-      )}
-    </>
+  const pickButton = (
+    <Button
+      label={hasPickedFile ? t('restoreBackup.chooseAnotherFile') : t('restoreBackup.chooseFile')}
+      variant={backup ? 'secondary' : 'primary'}
+      icon={faFolderOpen}
+      isBusy={isPicking}
+      isDisabled={restoreAction.isPending}
+      onPress={pickFile}
+    />
   );
+  const restoreButton = (
+    <Button
+      label={t('restoreBackup.action')}
+      isBusy={restoreAction.isPending}
+      isDisabled={isPicking}
+      onPress={hasPlan ? () => setIsConfirming(true) : handleRestore}
+    />
+  );
+  const footer = backup ? restoreButton : pickButton;
 
   return (
     <Screen title={t('restoreBackup.title')} onBack={navigation.goBack} footer={footer}>
       {!hasPickedFile && <RestoreSteps />}
-      {backup && <BackupPreview backup={backup} hasPlan={hasPlan} />}
+      {backup && (
+        <>
+          <BackupPreview backup={backup} hasPlan={hasPlan} />
+          {pickButton}
+        </>
+      )}
       {refusal && (
         <>
           <IllustratedMessage drawing="warningSign" {...refusal} />
