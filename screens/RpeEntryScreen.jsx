@@ -16,12 +16,14 @@ import { loadSessionReview } from '../services/sessionReview';
 import { rateSession } from '../services/sessions';
 import { formatProtocolName } from '../utils/formatTraining';
 import { t } from '../utils/i18n';
+import { useIsNarrowScreen } from '../utils/theme';
 
 /** Rates a session that has just ended, or with `isEditing` edits a stored one. */
 export default function RpeEntryScreen({ navigation, route }) {
   const { sessionId, isEditing = false } = route.params;
   useExpiryDeferral();
   const { profile } = useTrainingData();
+  const isNarrowScreen = useIsNarrowScreen();
   const query = useScreenQuery(loadSessionReview, { sessionId });
   const rateAction = useWriteAction(rateSession, { isSingleUse: true });
   const [editedFields, setEditedFields] = useState({});
@@ -76,7 +78,7 @@ export default function RpeEntryScreen({ navigation, route }) {
   return (
     <Screen
       title={title}
-      detail={formatProtocolName(session.protocolId)}
+      detail={isNarrowScreen ? null : formatProtocolName(session.protocolId)}
       onBack={navigation.goBack}
       footer={footer}
     >

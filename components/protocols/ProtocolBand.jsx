@@ -72,7 +72,7 @@ export default function ProtocolBand({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  load: { marginTop: -SPACING.gap, marginBottom: -SPACING.compact },
+  load: { marginVertical: -SPACING.compact },
   tags: { flex: 1 },
   whyButton: {
     flexDirection: 'row',

@@ -29,7 +29,7 @@ export default [
   createState('protocol-detail', {
     scenario: 'six-months',
     buttonNames: [POWER_DETAILS],
-    expectedText: 'Every change',
+    expectedText: 'went up',
   }),
   createState('protocol-detail-no-changes', {
     scenario: 'training-day',
