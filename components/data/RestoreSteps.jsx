@@ -1,14 +1,13 @@
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { faFolderOpen } from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../assets/theme/tokens';
 import { t } from '../../utils/i18n';
 import AppText from '../ui/AppText';
 import Band from '../ui/Band';
 import Card from '../ui/Card';
-import IconBadge from '../ui/IconBadge';
-import Row from '../ui/Row';
+import ExplanationRow from '../why/ExplanationRow';
 
 const STEP_ICONS = { find: faFolderOpen, review: faListCheck, replace: faClockRotateLeft };
 
@@ -27,23 +26,16 @@ export default function RestoreSteps() {
       </Band>
       <Card style={styles.steps}>
         {Object.entries(STEP_ICONS).map(([step, icon]) => (
-          <Row key={step} accessible style={styles.step}>
-            <IconBadge icon={icon} />
-            <View style={styles.text}>
-              <AppText variant="bodyBold">{t(`restoreBackup.steps.${step}.title`)}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {t(`restoreBackup.steps.${step}.message`)}
-              </AppText>
-            </View>
-          </Row>
+          <ExplanationRow
+            key={step}
+            icon={icon}
+            title={t(`restoreBackup.steps.${step}.title`)}
+            description={t(`restoreBackup.steps.${step}.message`)}
+          />
         ))}
       </Card>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  steps: { gap: SPACING.page },
-  step: { alignItems: 'flex-start' },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ steps: { gap: SPACING.page } });
