@@ -1,5 +1,6 @@
 import AppText from '../components/ui/AppText';
 import Band from '../components/ui/Band';
+import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';
 import Screen from '../components/ui/Screen';
 import { TRIAL_DAYS } from '../domain/subscription';
@@ -34,6 +35,7 @@ export default function LegalScreen({ navigation, route }) {
           ))}
         </Card>
       ))}
+      <Button label={t('common.done')} variant="secondary" onPress={navigation.goBack} />
     </Screen>
   );
 }
