@@ -1,5 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { syncReminders } from '../services/reminders';
+import { cancelRestEndReminder } from '../services/restEndReminder';
 import { useLifecycleEvent } from './useLifecycleEvent';
 import { useServiceContext } from './useServiceContext';
 import { useRefreshTrainingData } from './useTrainingData';
@@ -28,8 +29,6 @@ export function useReminderSync() {
 
   // No timer survives a relaunch, so a rest-end notification that is pending at launch is stale.
   useEffect(() => {
-    context.reminders.cancelRestEnd().catch((error) => {
-      console.warn('cancelRestEnd failed; at most one stale notification appears', error);
-    });
+    cancelRestEndReminder(context);
   }, [context]);
 }
