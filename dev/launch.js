@@ -12,6 +12,7 @@ import { sqlite } from '../adapters/sqlite';
 import TimePicker from '../adapters/TimePicker';
 import { selectEntitlementCache } from '../database/entitlementCache';
 import { openDatabase } from '../database/openDatabase';
+import { browserClock } from './browser/clock';
 import { browserFiles } from './browser/files';
 import { browserHaptics } from './browser/haptics';
 import { browserKeepAwake } from './browser/keepAwake';
@@ -57,12 +58,15 @@ export function getInitialOptions() {
 
 /** Loads the scenario of `options`, if it names one, and returns the adapters for App. */
 export async function prepareLaunch(options) {
-  const clock = createOffsetClock(deviceClock, Number(options.dayOffset));
+  const baseClock = IS_BROWSER ? browserClock : deviceClock;
+  const clock = createOffsetClock(baseClock, Number(options.dayOffset));
 
+  // It stays open: expo-sqlite shares one connection per file, and App opens the same one.
   const database = await openDatabase(sqlite);
   if (options.scenario) await loadScenario({ database, clock, identifiers }, options.scenario);
   const cache = await database.read(selectEntitlementCache);
-  await database.close();
+  // The benchmark times a launch from here, so that it excludes the dev entry's own work.
+  if (IS_BROWSER) performance.mark('app:launch');
 
   return {
     ...(IS_BROWSER ? BROWSER_ADAPTERS : PHONE_ADAPTERS),

@@ -184,6 +184,11 @@ export async function simulateHistory(context, options) {
     simulateDay({ records, protocolStates, random, adherence, strengthKg, time });
   });
 
+  // A history ends without an active tweak, so that today is a training day for every seed.
+  const lastDate = addDays(firstTest.localDate, dayCount - 1);
+  records.Tweak = records.Tweak.map((tweak) =>
+    tweak.status === 'active' ? markTweakResolved(tweak, lastDate) : tweak,
+  );
   records.ProtocolState = Object.values(protocolStates);
   await context.database.write((connection) => replaceAllRecords(connection, records));
 }

@@ -138,7 +138,7 @@ const ACTIONS = {
   ],
   moveSession: [
     2,
-    (context, { schedule, dailyPlan: { nextSession }, currentDate, index }) => {
+    (context, { calendar: { schedule }, dailyPlan: { nextSession }, currentDate, index }) => {
       if (nextSession === null) return null;
       const request = { plannedDate: nextSession.date, currentDate, completedDates: [currentDate] };
       const targetDate = pickItem(listMoveTargets(schedule, request), index);

@@ -1,0 +1,7 @@
+import { clock } from '../../adapters/clock';
+
+/** Marks each monotonic reading. The benchmark takes the first as the start of the timer. */
+export const browserClock = {
+  ...clock,
+  getMonotonicMs: () => performance.mark('clock:read').startTime,
+};
