@@ -1,6 +1,7 @@
 import SetupGuideCard from '../components/equipment/SetupGuideCard';
 import AppText from '../components/ui/AppText';
 import Band from '../components/ui/Band';
+import Button from '../components/ui/Button';
 import Screen from '../components/ui/Screen';
 import { calculateSetup, getWeightStepKg } from '../domain/equipment';
 import { ASSIST_METHODS } from '../domain/limits';
@@ -50,6 +51,7 @@ export default function SetupGuideScreen({ navigation, route }) {
       {RIG_TOPICS.filter((topic) => topic !== ownMethod).map((topic) => (
         <SetupGuideCard key={topic} topic={topic} />
       ))}
+      <Button label={t('common.done')} variant="secondary" onPress={navigation.goBack} />
     </Screen>
   );
 }

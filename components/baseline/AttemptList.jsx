@@ -18,8 +18,7 @@ export default function AttemptList({ attempts, units, onEditLast }) {
     <Card>
       {attempts.map(({ addedKg, isHeld }, index) => {
         const name = t('baselineTest.attempts.name', { number: index + 1 });
-        const load =
-          addedKg === 0 ? t('onboarding.bodyWeight') : formatSignedWeight(addedKg, units);
+        const load = formatSignedWeight(addedKg, units);
         const outcome = t(isHeld ? 'baselineTest.attempts.held' : 'baselineTest.attempts.failed');
         return (
           <Row

@@ -22,9 +22,6 @@ export default function RestBand({ timer, nextName }) {
         <AppText variant="captionBold" color="action">
           {t('baselineTest.rest.next', { name: nextName })}
         </AppText>
-        <AppText variant="caption" color="onHeaderMuted">
-          {t('baselineTest.rest.hint')}
-        </AppText>
       </View>
       <View style={styles.ring}>
         <CountdownRing timer={timer} size={RING_SIZE} colors={RING_COLORS} />
@@ -45,13 +42,14 @@ export default function RestBand({ timer, nextName }) {
 
 const useStyles = createThemedStyles((palette) => ({
   band: {
+    flexWrap: 'wrap',
     padding: 14,
     paddingLeft: 20,
     borderRadius: RADIUS.band,
     backgroundColor: palette.surfaceInverse,
     boxShadow: ELEVATION.band,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1 },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   digits: { bottom: 2, fontSize: 48, fontVariant: ['tabular-nums'] },
 }));

@@ -22,15 +22,16 @@ export default function AttemptTimerStep({ test }) {
       else test.openStep('attemptSetup');
     },
   });
+  const edge = formatEdge(selectTestEdge(profile.edgesMm));
   const position = { number: draft.attempts.length + 1, max: MAX_ATTEMPT_COUNT };
 
   return (
     <TimerView
       timer={timer}
-      leftLabel={t('baselineTest.attemptTimer.position', position)}
-      rightLabel={formatEdge(selectTestEdge(profile.edgesMm))}
+      leftLabel={t('baselineTest.attempts.position', position)}
+
       headline={formatSetup(getAttemptSetup(draft.addedKg, profile), profile.units)}
-      caption={t('baselineTest.attemptTimer.caption')}
+      caption={t('baselineTest.attemptTimer.caption', { edge })}
       tapAction="stop"
       hasProgressBar={false}
     />

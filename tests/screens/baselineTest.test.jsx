@@ -147,7 +147,7 @@ describe('attempts', () => {
     await pressButton('Correct attempt 1');
     await pressStepAction('Came off early');
 
-    expect(screen.getByLabelText('Attempt 1: Body weight, Came off')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Attempt 1: 0 kg, Came off')).toBeOnTheScreen();
   });
 
   test('a held fifth attempt leads to 5 min of rest', async () => {

@@ -21,6 +21,41 @@ async function openSetting(page, name) {
   await pressButton(page, name);
 }
 
+async function beginFirstHang(page) {
+  await openFirstAttempt(page);
+  await pressButton(page, 'Start hang');
+  await runTimerFor(page, 10);
+}
+
+async function openAttemptRest(page) {
+  await openFirstAttempt(page);
+  await holdAttempt(page, '0');
+  await runTimerFor(page, 45);
+}
+
+async function runSecondHang(page) {
+  await openFirstAttempt(page);
+  await holdAttempt(page, '7');
+  await pressButton(page, 'Skip the rest');
+  await runHang(page);
+}
+
+async function openLeaveSheet(page) {
+  await openFirstAttempt(page);
+  await runHang(page);
+  await pressButton(page, 'Back');
+}
+
+async function beginRepeater(page) {
+  await openRepeater(page);
+  await runRepeater(page);
+}
+
+async function stopRepeater(page) {
+  await beginRepeater(page);
+  await tapTimer(page);
+}
+
 async function failFiveAttempts(page) {
   await openFirstAttempt(page);
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
@@ -75,62 +110,18 @@ const FIRST_TEST_STATES = [
   { name: 'baseline-equipment', prepareState: confirmSafety, expectedText: 'Smallest weight step' },
   { name: 'baseline-warm-up', prepareState: openWarmUp, expectedText: 'Warm up first' },
   { name: 'baseline-attempt-setup', prepareState: openFirstAttempt, expectedText: 'Set your load' },
-  {
-    name: 'baseline-attempt-hang',
-    async prepareState(page) {
-      await openFirstAttempt(page);
-      await pressButton(page, 'Start hang');
-      await runTimerFor(page, 10);
-    },
-    expectedText: /^Hang$/,
-  },
-  {
-    name: 'baseline-attempt-rest',
-    async prepareState(page) {
-      await openFirstAttempt(page);
-      await holdAttempt(page, '0');
-      await runTimerFor(page, 45);
-    },
-    expectedText: 'Next: Attempt 2',
-  },
-  {
-    name: 'baseline-attempt-result',
-    async prepareState(page) {
-      await openFirstAttempt(page);
-      await holdAttempt(page, '7');
-      await pressButton(page, 'Skip the rest');
-      await runHang(page);
-    },
-    expectedText: 'How did it go?',
-  },
-  {
-    name: 'baseline-leave',
-    async prepareState(page) {
-      await openFirstAttempt(page);
-      await runHang(page);
-      await pressButton(page, 'Back');
-    },
-    expectedText: 'Leave the test?',
-  },
+  { name: 'baseline-attempt-hang', prepareState: beginFirstHang, expectedText: /^Hang$/ },
+  { name: 'baseline-attempt-rest', prepareState: openAttemptRest, expectedText: 'Next: Attempt 2' },
+  { name: 'baseline-attempt-result', prepareState: runSecondHang, expectedText: 'How did it go?' },
+  { name: 'baseline-leave', prepareState: openLeaveSheet, expectedText: 'Leave the test?' },
   { name: 'baseline-no-result', prepareState: failFiveAttempts, expectedText: 'No result yet' },
   { name: 'baseline-repeater-rest', prepareState: openRepeater, expectedText: 'Next: Repeater' },
   {
     name: 'baseline-repeater-hang',
-    async prepareState(page) {
-      await openRepeater(page);
-      await runRepeater(page);
-    },
+    prepareState: beginRepeater,
     expectedText: 'Tap when you come off',
   },
-  {
-    name: 'baseline-repeater-result',
-    async prepareState(page) {
-      await openRepeater(page);
-      await runRepeater(page);
-      await tapTimer(page);
-    },
-    expectedText: 'Your count',
-  },
+  { name: 'baseline-repeater-result', prepareState: stopRepeater, expectedText: 'Your count' },
   { name: 'baseline-plan', prepareState: openPlanPreview, expectedText: 'Save my plan' },
   {
     name: 'baseline-plan-days',
