@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clampToRange } from '../../domain/limits';
 import { formatClock } from '../../utils/formatTime';
 import { t } from '../../utils/i18n';
 import AppText from '../ui/AppText';
 import CountdownRing from './CountdownRing';
 
-const MAX_RING_SIZE = 360;
+const RING_SIZE = { min: 88, max: 360 };
 const MIN_CLOCK_FORMAT_SEC = 60;
 
 // Barlow Condensed's ascent plus descent. Both platforms clip glyphs in a shorter line.
@@ -32,7 +33,8 @@ function getDigitRatio(digits) {
 export default function TimerDial({ timer, title, colors }) {
   const window = useWindowDimensions();
   const [area, setArea] = useState({ width: window.width, height: window.height / 2 });
-  const ringSize = Math.min(area.width, area.height / (1 + SIZE_RATIOS.titleRow), MAX_RING_SIZE);
+  const availableSize = Math.min(area.width, area.height / (1 + SIZE_RATIOS.titleRow));
+  const ringSize = clampToRange(availableSize, RING_SIZE);
 
   const { remainingSec } = timer;
   const digits =

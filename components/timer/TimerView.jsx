@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FONT_FAMILY, SPACING } from '../../assets/theme/tokens';
+import { FONT_FAMILY, MAX_FONT_SCALE, SPACING } from '../../assets/theme/tokens';
 import { listSetFractions } from '../../domain/timerPosition';
 import { t } from '../../utils/i18n';
 import AppText from '../ui/AppText';
@@ -22,6 +22,12 @@ const COLORS_BY_PHASE = {
   hang: { background: 'timerHang', text: 'onAction', ring: 'onAction', track: 'timerHangTrack' },
   setRest: { ...ON_DARK_COLORS, background: 'timerSetRest', ring: 'timerSetRestRing' },
 };
+
+function selectAppearance({ status, isPaused, phase }, phaseTitle) {
+  if (isPaused) return { colors: PAUSED_COLORS, title: t('timer.paused') };
+  if (status === 'finished') return { colors: COLORS_BY_PHASE.setRest, title: t('common.done') };
+  return { colors: COLORS_BY_PHASE[phase], title: phaseTitle };
+}
 
 /**
  * The full-screen timer. `timer` is the result of `useTimer`. From top to bottom its optional texts
@@ -43,8 +49,7 @@ export default function TimerView({
 }) {
   const insets = useSafeAreaInsets();
   const { status, isPaused, phase, segmentIndex, actions } = timer;
-  const colors = isPaused ? PAUSED_COLORS : COLORS_BY_PHASE[phase];
-  const currentTitle = isPaused ? t('timer.paused') : title;
+  const { colors, title: currentTitle } = selectAppearance(timer, title);
   const currentTapAction = isPaused ? 'resume' : tapAction;
 
   const announcePhase = useEffectEvent(() => {
@@ -94,7 +99,14 @@ export default function TimerView({
             <AppText variant="title" color={colors.text} align="center">
               {headline}
             </AppText>
-            <AppText variant="button" color={colors.text} align="center" style={styles.caption}>
+            <AppText
+              variant="button"
+              color={colors.text}
+              align="center"
+              // At this limit it matches the hints at font scale 2, and leaves room for the digits.
+              maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
+              style={styles.caption}
+            >
               {caption}
             </AppText>
           </View>

@@ -17,7 +17,7 @@ export default function UnconfirmedHangsSheet({ count, onConfirm, onRepeat, onCl
   );
   return (
     <BottomSheet title={t('timer.unconfirmed.title', { count })} onClose={onClose} footer={footer}>
-      <AppText color="textSecondary">{t('timer.unconfirmed.message', { count })}</AppText>
+      <AppText color="textSecondary">{t('timer.unconfirmed.message')}</AppText>
     </BottomSheet>
   );
 }

@@ -1,5 +1,7 @@
 // These steps need the fake clock of `openPreview`.
 
+import { locateControl, pressButton } from './preview';
+
 const LONG_PRESS_MS = 1300;
 const SWIPE_DISTANCE = 120;
 
@@ -47,11 +49,13 @@ export function runTimerToEnd(page) {
   return runTimerFor(page, 70 * 60);
 }
 
-/** Stops the clock, so that from now on only these steps move the timer. */
-export async function stopClock(page) {
+/** Stops the clock and presses `buttonName`, so that only these steps move the timer. */
+export async function startTimerOnStoppedClock(page, buttonName) {
+  await locateControl(page, 'button', buttonName).waitFor();
   const timestampMs = await page.evaluate(() => Date.now());
   // The clock still runs during this call, and it cannot be paused in the past.
   await page.clock.pauseAt(timestampMs + 5000);
+  await pressButton(page, buttonName);
 }
 
 function setPageVisibility(page, visibilityState) {
