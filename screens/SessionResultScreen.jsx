@@ -8,7 +8,7 @@ import PausedNotice from '../components/protocols/PausedNotice';
 import ResultBand from '../components/session/ResultBand';
 import ResultExplanation from '../components/session/ResultExplanation';
 import SessionStats from '../components/session/SessionStats';
-import PromptCard from '../components/today/PromptCard';
+import PromptCard from '../components/ui/PromptCard';
 import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';
 import Notice from '../components/ui/Notice';

@@ -4,7 +4,7 @@ import { faUserCheck } from '@fortawesome/free-solid-svg-icons/faUserCheck';
 import { faWeightScale } from '@fortawesome/free-solid-svg-icons/faWeightScale';
 import { t } from '../../utils/i18n';
 import Card from '../ui/Card';
-import ExplanationRow from '../why/ExplanationRow';
+import ExplanationRow from '../ui/ExplanationRow';
 
 const RULES = [
   { ruleId: 'adult', icon: faUserCheck, tone: 'accent' },

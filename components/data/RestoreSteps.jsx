@@ -7,7 +7,7 @@ import { t } from '../../utils/i18n';
 import AppText from '../ui/AppText';
 import Band from '../ui/Band';
 import Card from '../ui/Card';
-import ExplanationRow from '../why/ExplanationRow';
+import ExplanationRow from '../ui/ExplanationRow';
 
 const STEP_ICONS = { find: faFolderOpen, review: faListCheck, replace: faClockRotateLeft };
 

@@ -1,7 +1,7 @@
 import { t } from '../../utils/i18n';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
-import NumberedList from './NumberedList';
+import NumberedList from '../ui/NumberedList';
 import SetupIllustration from './SetupIllustration';
 
 /** One topic of the set-up guide: a drawing, and the instructions that its numbers point to. */

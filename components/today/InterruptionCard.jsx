@@ -2,7 +2,7 @@ import { faCirclePause } from '@fortawesome/free-solid-svg-icons/faCirclePause';
 import { formatVisibleProtocolName } from '../../utils/formatDailyPlan';
 import { t } from '../../utils/i18n';
 import VariableChangeRow from '../protocols/VariableChangeRow';
-import PromptCard from './PromptCard';
+import PromptCard from '../ui/PromptCard';
 
 /** Reports the session that ended when the app was killed, and what that changed. */
 export default function InterruptionCard({ trainingData, onRevert, onDismiss }) {

@@ -10,7 +10,7 @@ import { formatTotalLoad } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import VariableChangeRow from '../protocols/VariableChangeRow';
 import ValueRow from '../ui/ValueRow';
-import PromptCard from './PromptCard';
+import PromptCard from '../ui/PromptCard';
 
 const ICONS = {
   layoff: faArrowTrendDown,

@@ -1,7 +1,7 @@
 import { faGaugeHigh } from '@fortawesome/free-solid-svg-icons/faGaugeHigh';
 import { formatDayPhrase, formatVisibleProtocolName } from '../../utils/formatDailyPlan';
 import { t } from '../../utils/i18n';
-import PromptCard from './PromptCard';
+import PromptCard from '../ui/PromptCard';
 
 /** Asks for the RPE of a session from an earlier day. */
 export default function UnratedSessionCard({ trainingData, onRate }) {

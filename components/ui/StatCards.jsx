@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   },
   badgeCard: { alignItems: 'center', paddingLeft: 11 },
   text: { flex: 1 },
-  value: { gap: 6, marginBottom: -3 },
+  value: { flexWrap: 'wrap', columnGap: 6, rowGap: 0, marginBottom: -3 },
 });

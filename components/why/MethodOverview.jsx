@@ -2,7 +2,7 @@ import { t } from '../../utils/i18n';
 import AppText from '../ui/AppText';
 import Band from '../ui/Band';
 import Card from '../ui/Card';
-import ExplanationRow from './ExplanationRow';
+import ExplanationRow from '../ui/ExplanationRow';
 
 /** Introduces `topic` and lists its `{ id, icon, tone, values }` rules. `values` fill their text. */
 export default function MethodOverview({ topic, color, drawing, rules }) {

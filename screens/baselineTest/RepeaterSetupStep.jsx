@@ -1,6 +1,6 @@
 import RepeaterBand from '../../components/baseline/RepeaterBand';
 import SetupNotice from '../../components/baseline/SetupNotice';
-import NumberedList from '../../components/equipment/NumberedList';
+import NumberedList from '../../components/ui/NumberedList';
 import Card from '../../components/ui/Card';
 import {
   calculateRepeaterSetup,

@@ -1,4 +1,4 @@
-import NumberedList from '../../components/equipment/NumberedList';
+import NumberedList from '../../components/ui/NumberedList';
 import AppText from '../../components/ui/AppText';
 import Band from '../../components/ui/Band';
 import Card from '../../components/ui/Card';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../ui/AppText';
-import IconBadge from '../ui/IconBadge';
-import Row from '../ui/Row';
+import AppText from './AppText';
+import IconBadge from './IconBadge';
+import Row from './Row';
 
 /** One point of an explanation: an icon, a title and a sentence. `tone` is a key of TONES. */
 export default function ExplanationRow({ icon, tone, title, description }) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../ui/AppText';
-import Button from '../ui/Button';
-import Card from '../ui/Card';
-import IconBadge from '../ui/IconBadge';
-import Row from '../ui/Row';
+import AppText from './AppText';
+import Button from './Button';
+import Card from './Card';
+import IconBadge from './IconBadge';
+import Row from './Row';
 
 /**
  * A card that asks for one decision. Each button needs its handler. Neither is yellow, which is

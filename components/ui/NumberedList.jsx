@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../assets/theme/tokens';
 import { createThemedStyles } from '../../utils/theme';
-import AppText from '../ui/AppText';
-import Row from '../ui/Row';
+import AppText from './AppText';
+import Row from './Row';
 
 /** Sentences in order, each beside its number. */
 export default function NumberedList({ items }) {
