@@ -43,6 +43,11 @@ export function syncReminders({ database, reminders }) {
   return database.write((connection) => applyStoredSettings(connection, reminders));
 }
 
+/** Cancels the daily reminder but keeps its stored time, for the next `syncReminders`. */
+export function suspendCheckInReminder({ database, reminders }) {
+  return database.read(() => reminders.cancel());
+}
+
 async function saveReminderSettings(context, changes) {
   try {
     return await context.database.write(async (connection) => {
