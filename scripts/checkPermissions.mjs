@@ -13,6 +13,7 @@ import { runExpo } from './runExpo.mjs';
 
 const ALLOW_LIST = {
   android: [
+    'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.INTERNET',
     'android.permission.MODIFY_AUDIO_SETTINGS',
     'android.permission.POST_NOTIFICATIONS',

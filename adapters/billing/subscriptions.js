@@ -1,4 +1,5 @@
 import { getActiveSubscriptions } from 'expo-iap';
+import { getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
 import { PRODUCT_IDS, StoreError } from '../../domain/subscription';
 import { fetchOffers } from './offers';
@@ -32,14 +33,24 @@ export async function readLocalEntitlement() {
   return selectEntitlement(await querySubscriptions());
 }
 
+async function assertOnline() {
+  // On Android, `isConnected` is also true for a network with no internet access.
+  const { isInternetReachable } = await getNetworkStateAsync();
+  if (!isInternetReachable) throw new StoreError('unreachable');
+}
+
 /** Returns an inactive entitlement only when the store is reachable, and otherwise rejects. */
 export async function verifyEntitlement() {
   const localEntitlement = await readLocalEntitlement();
   if (localEntitlement.active) return localEntitlement;
 
-  // The subscription query has no network error, so the product query tests the connection. The
-  // record is then read again, because the connection may have returned after the first read.
+  // The subscription query has no network error, so the product query tests the connection. A store
+  // can answer that from its cache, so the device must also be online before and after it.
+  await assertOnline();
   await fetchOffers();
+  await assertOnline();
+
+  // The record is read again, because the connection may have returned after the first read.
   const subscriptions = await querySubscriptions();
   const entitlement = selectEntitlement(subscriptions);
 

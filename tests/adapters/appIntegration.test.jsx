@@ -30,8 +30,8 @@ test('dismissing the payment sheet is shown as a cancellation', async () => {
   expect(await screen.findByText('Purchase cancelled')).toBeOnTheScreen();
 });
 
-test('a subscriber stays on Today when the offline store lists nothing', async () => {
-  store.isOnline = false;
+test('a subscriber stays on Today when the offline store lists products but no purchase', async () => {
+  Object.assign(store, { isOnline: false, isProductCacheFilled: true });
 
   await launchWithRealAdapters('training-day');
 

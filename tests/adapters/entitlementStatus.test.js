@@ -5,6 +5,11 @@ import { describeOnPlatform } from '../helpers/describeOnPlatform';
 const NO_ENTITLEMENT = { active: false, productId: null, expiresAt: null };
 const UNREACHABLE = { name: 'StoreError', code: 'unreachable' };
 const REFUSED = { name: 'StoreError', code: 'refused' };
+const OFFLINE_WITH_ONLY_PRODUCTS_CACHED = {
+  isOnline: false,
+  isProductCacheFilled: true,
+  isPurchaseCacheFilled: false,
+};
 const PAST_DATE = '2020-01-01T00:00:00.000Z';
 const FUTURE_DATE = '2098-01-17T00:00:00.000Z';
 
@@ -35,6 +40,13 @@ describe.each(['current', 'restore'])('%s', (methodName) => {
     await expect(getEntitlement()).rejects.toMatchObject(UNREACHABLE);
   });
 
+  test('rejects for an offline subscriber when the store has cached only its products', async () => {
+    addPurchase();
+    Object.assign(store, OFFLINE_WITH_ONLY_PRODUCTS_CACHED);
+
+    await expect(getEntitlement()).rejects.toMatchObject(UNREACHABLE);
+  });
+
   test('reports a subscriber as active when the record fills during the check', async () => {
     addPurchase();
     store.isPurchaseCacheFilled = false;
@@ -59,6 +71,14 @@ describe.each(['current', 'restore'])('%s', (methodName) => {
 
     expect(await getEntitlement()).toMatchObject({ active: true });
   });
+});
+
+test('current rejects for a subscriber whose connection drops during the check', async () => {
+  addPurchase();
+  store.isPurchaseCacheFilled = false;
+  store.onProductQuery = () => Object.assign(store, OFFLINE_WITH_ONLY_PRODUCTS_CACHED);
+
+  await expect(entitlements.current()).rejects.toMatchObject(UNREACHABLE);
 });
 
 describeOnPlatform('ios', () => {
@@ -137,6 +157,13 @@ describeOnPlatform('android', () => {
     expect(store.purchases).toMatchObject([{ isFinished: true }]);
   });
 
+  test('current rejects for a subscriber on Wi-Fi with no internet access', async () => {
+    addPurchase();
+    Object.assign(store, OFFLINE_WITH_ONLY_PRODUCTS_CACHED, { isBehindCaptivePortal: true });
+
+    await expect(entitlements.current()).rejects.toMatchObject(UNREACHABLE);
+  });
+
   test('current rejects as unreachable without Play services', async () => {
     store.isBillingAvailable = false;
 
@@ -147,7 +174,7 @@ describeOnPlatform('android', () => {
     await entitlements.openManagement('twentymil_yearly');
 
     expect(store.openedUrls).toEqual([
-      'https://play.google.com/store/account/subscriptions?sku=twentymil_yearly',
+      'https://play.google.com/store/account/subscriptions?sku=twentymil_yearly&package=com.twentymil.app',
     ]);
   });
 

@@ -39,8 +39,9 @@ export function installAppStore() {
   const emitter = installNativeModule('ExpoIap', {
     initConnection: async () => store.isBillingAvailable,
     async fetchProducts({ skus }) {
-      if (!store.isOnline) throw reportError('query-product');
-      store.isPurchaseCacheFilled = true;
+      store.onProductQuery();
+      if (store.isOnline) store.isPurchaseCacheFilled = true;
+      else if (!store.isProductCacheFilled) throw reportError('query-product');
       return store.products.filter(({ id }) => skus.includes(id)).map(createAppStoreProduct);
     },
     isEligibleForIntroOfferIOS: async () => store.isTrialEligible,

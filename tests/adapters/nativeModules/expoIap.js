@@ -1,3 +1,4 @@
+import './expoNetwork';
 import { setImmediate } from 'node:timers/promises';
 import { Platform } from 'react-native';
 import { installAppStore } from './appStore';

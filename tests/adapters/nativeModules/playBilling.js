@@ -34,8 +34,9 @@ export function installPlayBilling() {
       return true;
     },
     async fetchProducts(productType, skus) {
-      if (!store.isOnline) throw createEnvelopeError('query-product');
-      store.isPurchaseCacheFilled = true;
+      store.onProductQuery();
+      if (store.isOnline) store.isPurchaseCacheFilled = true;
+      else if (!store.isProductCacheFilled) throw createEnvelopeError('query-product');
       return skus.map(productType === 'subs' ? findProduct : createPlayPlaceholder);
     },
     async requestPurchase({ skus: [productId], subscriptionOffers }) {
@@ -66,10 +67,10 @@ export function installPlayBilling() {
         .map((purchase) => ({ ...serializeCommonFields(purchase), isActive: true }));
     },
     getAvailableItems: async () => listCachedPurchases().map(serializePurchase),
-    async deepLinkToSubscriptionsAndroid({ skuAndroid }) {
+    async deepLinkToSubscriptionsAndroid({ skuAndroid, packageNameAndroid = 'com.twentymil.app' }) {
       if (!store.isBillingAvailable) throw createNativeError('service-error', 'No Activity found');
       store.openedUrls.push(
-        `https://play.google.com/store/account/subscriptions?sku=${skuAndroid}`,
+        `https://play.google.com/store/account/subscriptions?sku=${skuAndroid}&package=${packageNameAndroid}`,
       );
     },
   });

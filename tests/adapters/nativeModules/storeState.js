@@ -15,6 +15,10 @@ export function resetStore() {
     purchases: [],
     isTrialEligible: true,
     isOnline: true,
+    /** With `isOnline` false: connected to Wi-Fi that has no internet access. */
+    isBehindCaptivePortal: false,
+    /** True when the store answers an offline product query from its own cache. */
+    isProductCacheFilled: false,
     /** False with Screen Time restrictions on iOS, or without Play services on Android. */
     isBillingAvailable: true,
     /** False until a product query reaches the store and refreshes the on-device record. */
@@ -22,6 +26,7 @@ export function resetStore() {
     isFinishFailing: false,
     isSignInDismissed: false,
     isDeviceClockFast: false,
+    onProductQuery: () => {},
     /** Resolves to 'purchased', 'pending' or an OpenIAP error code. */
     answerPaymentSheet: async () => 'purchased',
     paymentSheetRequests: [],
