@@ -4,6 +4,7 @@ import finish from '../assets/sounds/finish.wav';
 import hang from '../assets/sounds/hang.wav';
 import rest from '../assets/sounds/rest.wav';
 import setEnd from '../assets/sounds/setEnd.wav';
+import { lifecycle } from './lifecycle';
 
 const TONE_SOURCES = { countdown, hang, rest, setEnd, finish };
 
@@ -27,6 +28,7 @@ function createTone(source) {
   async function rewindPlayer() {
     // Android resumes a finished player after a seek, unless it is paused first.
     player.pause();
+    player.muted = false;
     // iOS seeks with unlimited tolerance by default.
     await player.seekTo(0, 0, 0);
     isAtStart = true;
@@ -37,6 +39,11 @@ function createTone(source) {
     rewindPlayer().catch((error) => console.warn('seekTo failed; the next cue retries it', error));
   });
 
+  // expo-audio resumes an interrupted tone on return, even after `pause`, so its remainder is muted.
+  const unsubscribeFromLifecycle = lifecycle.subscribe((eventName) => {
+    if (eventName === 'background' && !isAtStart) player.muted = true;
+  });
+
   return {
     async play() {
       if (!isAtStart) await rewindPlayer();
@@ -45,6 +52,7 @@ function createTone(source) {
     },
     release() {
       subscription.remove();
+      unsubscribeFromLifecycle();
       // `remove` only unregisters the player from the module. `release` frees the native one.
       player.remove();
       player.release();

@@ -1,6 +1,6 @@
 import { audio } from '../../adapters/audio';
 import { describeOnPlatform } from '../helpers/describeOnPlatform';
-import { device, resetDevice, TONE_DURATION_MS } from './nativeModules/expoAudio';
+import { changeAppState, device, resetDevice, TONE_DURATION_MS } from './nativeModules/expoAudio';
 
 jest.mock('expo-audio', () => require('./nativeModules/expoAudio'));
 // Jest gives every asset the same value, which would hide a wrong tone.
@@ -77,6 +77,30 @@ test('starts a repeated tone synchronously', async () => {
   audio.playCue('countdown');
 
   expect(device.startedTones).toEqual(['countdown.wav', 'countdown.wav']);
+});
+
+describe('a tone that backgrounding interrupted', () => {
+  beforeEach(async () => {
+    await audio.prepare();
+    await audio.playCue('hang');
+    changeAppState('background');
+    changeAppState('active');
+  });
+
+  test('is not heard again on return', async () => {
+    await jest.advanceTimersByTimeAsync(TONE_DURATION_MS);
+
+    expect(device.startedTones).toEqual(['hang.wav']);
+  });
+
+  test.each([
+    ['hang', 'hang.wav'],
+    ['rest', 'rest.wav'],
+  ])('does not mute the next %s cue', async (cueKind, expectedTone) => {
+    await playCueToEnd(cueKind);
+
+    expect(device.completedTones).toEqual([expectedTone]);
+  });
 });
 
 describeOnPlatform('ios', () => {

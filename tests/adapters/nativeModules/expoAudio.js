@@ -1,10 +1,12 @@
 // The behaviour of expo-audio's AudioModule and AudioPlayer, in Swift and in Kotlin.
 
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 export const TONE_DURATION_MS = 1250;
 
 const IS_IOS = Platform.OS === 'ios';
+
+const appStateListeners = new Set();
 
 export const device = {};
 
@@ -19,6 +21,16 @@ export function resetDevice() {
     startedTones: [],
     completedTones: [],
   });
+  AppState.addEventListener.mockImplementation((eventName, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+}
+
+/** The native module pauses or resumes its players before JavaScript receives the new `state`. */
+export function changeAppState(state) {
+  device.loadedPlayers.forEach((player) => player.handleAppState(state));
+  appStateListeners.forEach((listener) => listener(state));
 }
 
 function throwIfFailing(methodName) {
@@ -36,6 +48,7 @@ export function createAudioPlayer(source, { keepAudioSessionActive = false } = {
   const listeners = new Set();
   let isAtEnd = false;
   let shouldPlayWhenReady = false;
+  let wasPlaying = false;
   let timeoutId;
 
   function finishPlayback() {
@@ -43,19 +56,28 @@ export function createAudioPlayer(source, { keepAudioSessionActive = false } = {
     // AVPlayer pauses at the end. ExoPlayer keeps its playWhenReady flag.
     if (IS_IOS) shouldPlayWhenReady = false;
     device.isAudioSessionActive = keepAudioSessionActive;
-    device.completedTones.push(source);
+    if (!player.muted) device.completedTones.push(source);
     listeners.forEach((listener) => listener({ didJustFinish: true }));
   }
 
   function startPlayback() {
     if (isAtEnd || (device.isSilentModeOn && !device.mode.playsInSilentMode)) return;
     if (device.mode.interruptionMode === 'doNotMix') device.isMusicPlaying = false;
-    device.startedTones.push(source);
+    if (!player.muted) device.startedTones.push(source);
     listeners.forEach((listener) => listener({ didJustFinish: false }));
     timeoutId = setTimeout(finishPlayback, TONE_DURATION_MS);
   }
 
   const player = {
+    muted: false,
+    handleAppState(state) {
+      if (state === 'background') {
+        wasPlaying = shouldPlayWhenReady && !isAtEnd;
+        player.pause();
+      } else if (wasPlaying) {
+        player.play();
+      }
+    },
     addListener(eventName, listener) {
       if (eventName === 'playbackStatusUpdate') listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
