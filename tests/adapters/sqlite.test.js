@@ -1,4 +1,7 @@
 import { connectionCountsByPath } from './nativeModules/expoSqlite';
+import { setImmediate } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { sqlite } from '../../adapters/sqlite';
 import { openDatabase } from '../../database/openDatabase';
 import { createTestSqlite } from '../helpers/testSqlite';
@@ -7,6 +10,13 @@ import { createTestSqlite } from '../helpers/testSqlite';
 jest.mock('expo/devtools', () => ({
   getDevToolsPluginClientAsync: async () => ({ addMessageListener: jest.fn() }),
 }));
+
+async function collectGarbage() {
+  // A WeakRef retains its target until the end of the task that created it.
+  await setImmediate();
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc()');
+}
 
 test('opens twenty-mil.db in the default database directory', async () => {
   await sqlite.openConnection();
@@ -21,6 +31,17 @@ test('returns a connection with every method of the test stand-in', async () => 
   const connection = await sqlite.openConnection();
 
   expect(methodNames.filter((name) => typeof connection[name] !== 'function')).toEqual([]);
+});
+
+test('keeps an earlier connection from garbage collection after App opens another', async () => {
+  const earlierConnection = await sqlite
+    .openConnection()
+    .then((connection) => new WeakRef(connection));
+  await sqlite.openConnection();
+
+  await collectGarbage();
+
+  expect(earlierConnection.deref()).toBeDefined();
 });
 
 test('deletes a corrupt file after openDatabase has rejected', async () => {
