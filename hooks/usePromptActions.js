@@ -3,6 +3,7 @@ import { dismissInterruptionNotice } from '../services/sessions';
 import { acceptSuggestion, dismissSuggestion } from '../services/suggestions';
 import { t } from '../utils/i18n';
 import { useShowToast } from '../utils/toast';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useTrainingData } from './useTrainingData';
 import { useWriteAction } from './useWriteAction';
 
@@ -10,10 +11,20 @@ import { useWriteAction } from './useWriteAction';
 export function usePromptActions({ startRetest }) {
   const { suggestion, interruption } = useTrainingData();
   const showToast = useShowToast();
+  const { isInputLocked, lockInput } = useDoubleTapGuard();
   const acceptAction = useWriteAction(acceptSuggestion);
   const dismissAction = useWriteAction(dismissSuggestion);
   const revertAction = useWriteAction(revertSessionChange);
   const acknowledgeAction = useWriteAction(dismissInterruptionNotice);
+
+  function submitAnswer(action, input, onSuccess) {
+    if (isInputLocked()) return;
+    action.execute(input, () => {
+      // The next prompt appears after the write, so the lock counts from then.
+      lockInput();
+      onSuccess?.();
+    });
+  }
 
   function confirmPlanChange() {
     showToast({ tone: 'success', message: t('today.planUpdated') });
@@ -21,18 +32,20 @@ export function usePromptActions({ startRetest }) {
 
   return {
     acceptSuggestion() {
-      // Only a saved test ends a retest suggestion, so cancelling the test keeps it.
-      if (suggestion.kind === 'retest') startRetest();
-      else acceptAction.execute({ causeKeys: suggestion.causeKeys }, confirmPlanChange);
+      submitAnswer(acceptAction, { causeKeys: suggestion.causeKeys }, confirmPlanChange);
+    },
+    /** Stores nothing: only a saved test ends the suggestion, so cancelling the test keeps it. */
+    acceptRetest() {
+      if (!isInputLocked()) startRetest();
     },
     dismissSuggestion() {
-      dismissAction.execute({ causeKeys: suggestion.causeKeys });
+      submitAnswer(dismissAction, { causeKeys: suggestion.causeKeys });
     },
     revertInterruption() {
-      revertAction.execute({ sessionId: interruption.session.id }, confirmPlanChange);
+      submitAnswer(revertAction, { sessionId: interruption.session.id }, confirmPlanChange);
     },
     dismissInterruption() {
-      acknowledgeAction.execute({ sessionId: interruption.session.id });
+      submitAnswer(acknowledgeAction, { sessionId: interruption.session.id });
     },
   };
 }

@@ -3,11 +3,8 @@ import { useState } from 'react';
 import { isProtocolHidden } from '../domain/readiness';
 import { isHardProtocol } from '../domain/schedule';
 import { listStartConfirmations } from '../domain/sessionStart';
-import { useServiceContext } from './useServiceContext';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useTrainingData } from './useTrainingData';
-
-// Consecutive confirmations share one button, so a double tap would otherwise answer two.
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * The only way to start a session, warm-up or retest, so that each passes the same checks. Pass the
@@ -15,7 +12,7 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
  */
 export function useSessionStart() {
   const navigation = useNavigation();
-  const { clock } = useServiceContext();
+  const { isInputLocked, lockInput } = useDoubleTapGuard();
   const { restRecommendation, calendar, currentDate } = useTrainingData();
   const [request, setRequest] = useState(null);
   const isRetestAvailable = !isProtocolHidden('max', restRecommendation);
@@ -33,7 +30,7 @@ export function useSessionStart() {
     // A second tap can land while the screen slides away.
     if (!navigation.isFocused()) return;
     const confirmations = listStartConfirmations({ ...calendar, isHard, restRecommendation });
-    continueRequest({ route, session, confirmations, date: currentDate, lockedUntilMs: 0 });
+    continueRequest({ route, session, confirmations, date: currentDate });
   }
 
   return {
@@ -43,13 +40,9 @@ export function useSessionStart() {
     requestedSession: request?.session ?? null,
     cancelStart: () => setRequest(null),
     confirmStart() {
-      const timeMs = clock.getMonotonicMs();
-      if (timeMs < request.lockedUntilMs) return;
-      continueRequest({
-        ...request,
-        confirmations: request.confirmations.slice(1),
-        lockedUntilMs: timeMs + DOUBLE_TAP_INTERVAL_MS,
-      });
+      if (isInputLocked()) return;
+      lockInput();
+      continueRequest({ ...request, confirmations: request.confirmations.slice(1) });
     },
     /** `plannedDate` is the date of the planned session, or null for an extra session. */
     startSession({ protocolId, plannedDate = null, hasWarmUp = false }) {

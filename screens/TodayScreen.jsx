@@ -2,11 +2,11 @@ import { useState } from 'react';
 import StartConfirmationSheet from '../components/protocols/StartConfirmationSheet';
 import MoveSessionSheet from '../components/schedule/MoveSessionSheet';
 import CheckInCard from '../components/today/CheckInCard';
+import CurrentPrompt from '../components/today/CurrentPrompt';
 import DoneCard from '../components/today/DoneCard';
 import NavigationTiles from '../components/today/NavigationTiles';
 import OverrideOptions from '../components/today/OverrideOptions';
 import PinningScrollView from '../components/today/PinningScrollView';
-import PromptList from '../components/today/PromptList';
 import QuickActions from '../components/today/QuickActions';
 import RestCard from '../components/today/RestCard';
 import SessionCard from '../components/today/SessionCard';
@@ -108,7 +108,7 @@ export default function TodayScreen({ navigation }) {
               onPress={() => navigate('CheckIn')}
             />
             <StreakCards trainingStreak={trainingStreak} checkInStreak={checkInStreak} />
-            <PromptList
+            <CurrentPrompt
               trainingData={trainingData}
               actions={promptActions}
               onRate={openRpeEntry}

@@ -9,8 +9,8 @@ import { formatProtocolName } from '../../utils/formatTraining';
 import { formatTotalLoad } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import VariableChangeRow from '../protocols/VariableChangeRow';
-import ValueRow from '../ui/ValueRow';
 import PromptCard from '../ui/PromptCard';
+import ValueRow from '../ui/ValueRow';
 
 const ICONS = {
   layoff: faArrowTrendDown,

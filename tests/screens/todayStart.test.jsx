@@ -153,7 +153,7 @@ describe('the rest override', () => {
   test('starts once the risk is accepted', async () => {
     await openOverride('warning-signs');
     await pressButton('Train anyway');
-    await advanceTime(400);
+    await advanceTime(700);
 
     await pressButton('I accept the risk');
 
@@ -163,7 +163,7 @@ describe('the rest override', () => {
   test('ignores the second tap of a double tap, which lands on the risk', async () => {
     await openOverride('warning-signs');
     await pressButton('Train anyway');
-    await advanceTime(200);
+    await advanceTime(500);
 
     await pressButton('I accept the risk');
 
