@@ -53,7 +53,7 @@ function useBackgroundHandling(engine, { isRestReminderEnabled }) {
   }, [context, isRestReminderEnabled]);
 }
 
-/** Pauses on Back, and when another screen opens on top, such as a tapped reminder's check-in. */
+/** Pauses on Back, and when another screen opens on top of the timer. */
 function usePauseOnNavigation(engine, isEnabled) {
   const navigation = useNavigation();
 

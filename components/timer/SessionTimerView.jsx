@@ -25,7 +25,8 @@ function formatInstructions({ timer, protocolState, profile }) {
   const { isPaused, phase, segment, nextSegment, canSkip } = timer;
   const { loadKg, edgeMm, reps, hangSec } = protocolState;
   const nextSegmentText = formatNextSegment(nextSegment, protocolState);
-  if (isPaused) {
+  // A climber who pauses in Prepare is setting up the load, so its sentence stays.
+  if (isPaused && segment.phase !== 'prepare') {
     const headline = t(`timer.phase.${getPhaseKey(segment.phase, protocolState)}`);
     return { headline, caption: nextSegmentText };
   }

@@ -43,6 +43,14 @@ describe('the display', () => {
     expect(screen.getByText('Hang 19.5 kg on the pulley.')).toBeOnTheScreen();
   });
 
+  test('keeps the set-up sentence when Prepare is paused', async () => {
+    await renderRunningSession({ scenario: 'power-day' });
+
+    await tapTimer();
+
+    expect(screen.getByText('Hang 19.5 kg on the pulley.')).toBeOnTheScreen();
+  });
+
   test.each([
     ['−7 lb · 20 mm', { units: 'lb' }],
     ['+2 kg · 20 mm', { bodyWeightKg: 65 }],
