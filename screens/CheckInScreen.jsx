@@ -37,7 +37,7 @@ export default function CheckInScreen({ navigation, route }) {
   const ratings = { ...storedRatings, ...editedRatings };
   const firstMissingField = RATING_FIELDS.find((field) => ratings[field] === null);
   const isEdited = RATING_FIELDS.some((field) => ratings[field] !== storedRatings[field]);
-  const discardGuard = useDiscardGuard(isEdited);
+  const discardGuard = useDiscardGuard(isEdited || hasNewTweak);
 
   function submitCheckIn() {
     setWasSubmitted(true);

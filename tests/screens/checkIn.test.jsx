@@ -127,6 +127,15 @@ test('Back with unsaved answers asks first', async () => {
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 });
 
+test('Back with only the toggle on asks first', async () => {
+  await openCheckIn({});
+  await pressControl('switch', 'New tweak?');
+
+  await pressAndroidBack();
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
 test('links to the explanation of readiness', async () => {
   await openCheckIn({});
 
