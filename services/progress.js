@@ -30,7 +30,7 @@ async function readDateRange(connection, rangeId, currentDate) {
   return { startDate, endDate, hasEarlierRecords: firstDate < startDate };
 }
 
-/** Returns the `baselineTests` and `checkIns` of a `dateRange`, and the last test before it. */
+/** Returns the `baselineTests` of a `dateRange`, and the last test before it. */
 export function loadProgressOverview({ database, clock }, { rangeId }) {
   return database.read(async (connection) => {
     const dateRange = await readDateRange(connection, rangeId, clock.getLocalDate());
@@ -39,9 +39,14 @@ export function loadProgressOverview({ database, clock }, { rangeId }) {
       dateRange,
       baselineTests: baselineTests.filter(({ localDate }) => localDate >= dateRange.startDate),
       precedingTest: baselineTests.findLast(({ localDate }) => localDate < dateRange.startDate),
-      checkIns: await selectCheckInSeries(connection, dateRange),
     };
   });
+}
+
+/** Returns `{ dateRange, checkIns }` for the `dateRange` of `loadProgressOverview`. */
+export async function loadReadinessTrend({ database }, { dateRange }) {
+  const checkIns = await database.read((connection) => selectCheckInSeries(connection, dateRange));
+  return { dateRange, checkIns };
 }
 
 /**

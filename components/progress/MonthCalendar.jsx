@@ -31,9 +31,11 @@ export default function MonthCalendar({ month, currentDate, onSelectMonth }) {
   return (
     <Card>
       <Row style={styles.header}>
-        <AppText variant="heading" role="heading" aria-live="polite" style={styles.title}>
-          {formatDatePattern(monthStart, 'MMMM yyyy')}
-        </AppText>
+        <View aria-live="polite" style={styles.title}>
+          <AppText variant="heading" role="heading">
+            {formatDatePattern(monthStart, 'MMMM yyyy')}
+          </AppText>
+        </View>
         <MonthButton
           icon={faChevronLeft}
           label={t('calendar.previousMonth')}

@@ -4,6 +4,7 @@ import {
   loadCalendarMonth,
   loadProgressOverview,
   loadProtocolTrend,
+  loadReadinessTrend,
 } from '../../services/progress';
 import { createTestContext } from '../helpers/testContext';
 
@@ -35,8 +36,9 @@ describe('loadProgressOverview', () => {
     const context = await createTestContext();
     await saveCheckIn(context, { ...RATINGS, date: '2026-12-14' });
     await saveCheckIn(context, { ...RATINGS, date: '2026-12-15' });
+    const overview = await loadProgressOverview(context, { rangeId: 'fourWeeks' });
 
-    const { checkIns } = await loadProgressOverview(context, { rangeId: 'fourWeeks' });
+    const { checkIns } = await loadReadinessTrend(context, overview);
 
     expect(checkIns).toMatchObject([{ date: '2026-12-15' }]);
   });
@@ -45,8 +47,9 @@ describe('loadProgressOverview', () => {
     const context = await createTestContext();
     await saveCheckIn(shiftContext(context, 1), RATINGS);
     await saveCheckIn(context, RATINGS);
+    const overview = await loadProgressOverview(context, { rangeId: 'fourWeeks' });
 
-    const { checkIns } = await loadProgressOverview(context, { rangeId: 'fourWeeks' });
+    const { checkIns } = await loadReadinessTrend(context, overview);
 
     expect(checkIns).toMatchObject([{ date: '2027-01-11' }, { date: '2027-01-12' }]);
   });
