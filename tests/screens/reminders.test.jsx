@@ -102,6 +102,37 @@ describe('check-in reminder', () => {
   });
 });
 
+describe('check-in reminder after an expiry', () => {
+  async function renderExpiredWithReminder() {
+    const context = await renderSettings(REMINDER_AT_19);
+    context.entitlements.updateSettings({ state: 'expired' });
+    await emitLifecycleEvent(context, 'foreground');
+    return context;
+  }
+
+  test('is cancelled', async () => {
+    const { reminders } = await renderExpiredWithReminder();
+
+    expect(reminders.scheduledTimes).toEqual([]);
+  });
+
+  test('is not scheduled at the next launch', async () => {
+    const context = await renderExpiredWithReminder();
+
+    await relaunchApp(context);
+
+    expect(context.reminders.scheduledTimes).toEqual([]);
+  });
+
+  test('is scheduled at its stored time after a new purchase', async () => {
+    const { reminders } = await renderExpiredWithReminder();
+
+    await pressButton('Subscribe');
+
+    expect(reminders.scheduledTimes).toEqual(['19:00']);
+  });
+});
+
 describe('notification permission', () => {
   test('denial leaves the check-in reminder off with the hint', async () => {
     await renderSettings(DENYING_USER);
