@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../assets/theme/tokens';
-import { isMoveNextToHardDay } from '../../domain/hardDays';
+import { findPrecedingHardDate, isMoveNextToHardDay } from '../../domain/hardDays';
 import { listMoveTargets, MAX_MOVE_DAYS } from '../../domain/schedule';
 import { formatDayPhrase } from '../../utils/formatDailyPlan';
 import { formatDate, formatRelativeDate } from '../../utils/formatTime';
@@ -11,19 +11,23 @@ import ChoiceRow from '../ui/ChoiceRow';
 import ConfirmSheet from '../ui/ConfirmSheet';
 import IllustratedMessage from '../ui/IllustratedMessage';
 
+/** A hard session is not offered a date that already has a hard session or a baseline test. */
+function listOfferedDates(calendar, session) {
+  return listMoveTargets(calendar.schedule, { ...calendar, plannedDate: session.date }).filter(
+    (date) => findPrecedingHardDate(calendar, { ...session, date }) !== date,
+  );
+}
+
 /**
- * Picks a free day for the session of `sessionMove`, the result of `useSessionMove`. The first later
- * day that is not next to a hard one is preselected.
+ * Picks a free day for the session of `sessionMove`, the result of `useSessionMove`. It preselects a
+ * later day, if possible one that is not next to a hard day.
  */
 export default function MoveSessionSheet({ sessionMove, sessionName }) {
   const { session, calendar, isPending, confirmMove, cancelMove } = sessionMove;
   const { currentDate } = calendar;
   const [selectedDate, setSelectedDate] = useState(null);
   const title = t('schedule.move.title', { name: sessionName });
-  const targetDates = listMoveTargets(calendar.schedule, {
-    ...calendar,
-    plannedDate: session.date,
-  });
+  const targetDates = listOfferedDates(calendar, session);
 
   if (targetDates.length === 0) {
     const message = t('schedule.move.noTargets', { dayCount: MAX_MOVE_DAYS });
@@ -35,7 +39,8 @@ export default function MoveSessionSheet({ sessionMove, sessionName }) {
   }
 
   const hasConflict = (targetDate) => isMoveNextToHardDay(calendar, { session, targetDate });
-  const recommendedDate = targetDates.find((date) => date > session.date && !hasConflict(date));
+  const laterDates = targetDates.filter((date) => date > session.date);
+  const recommendedDate = laterDates.find((date) => !hasConflict(date)) ?? laterDates[0];
   const targetDate = selectedDate ?? recommendedDate ?? targetDates[0];
 
   return (

@@ -125,6 +125,23 @@ describe('moving a session', () => {
     expect(labels).toEqual(['Tomorrow', 'Thu 14 Jan']);
   });
 
+  test('does not offer a hard session the day of the baseline test', async () => {
+    await renderApp({ scenario: 'new-plan' });
+
+    await pressButton('Move session');
+
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Tomorrow');
+  });
+
+  test('preselects a later day when each of them is next to a hard day', async () => {
+    const context = await renderApp();
+    await resumeOnDate(context, '2027-01-17');
+
+    await pressButton('Move session');
+
+    expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Tue 19 Jan');
+  });
+
   test('marks only the days next to a hard day', async () => {
     await renderApp({ scenario: 'done-today' });
 
