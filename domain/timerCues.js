@@ -28,7 +28,9 @@ export function selectCue(timeline, previousState, state) {
     state,
   );
   const isNewPhase = segmentIndex !== previous.segmentIndex || phase !== previous.phase;
-  if (isNewPhase && durationMs - remainingMs < MAX_CUE_DELAY_MS) return CUE_KINDS_BY_PHASE[phase];
+  // A resumed hang starts inside its segment, so its delay counts from the end of the lead-in.
+  const delayMs = Math.min(durationMs - remainingMs, state.elapsedMs - previousState.elapsedMs);
+  if (isNewPhase && delayMs < MAX_CUE_DELAY_MS) return CUE_KINDS_BY_PHASE[phase];
 
   const isNewSecond = isNewPhase || remainingSec !== previous.remainingSec;
   return isNewSecond && remainingSec <= COUNTDOWN_SEC ? 'countdown' : null;
