@@ -1,4 +1,4 @@
-import { answeredSuggestionSchema } from '../domain/schemas';
+import { answeredSuggestionSchema } from '../domain/schemas/training';
 import { defineTable, selectValues, upsertRecord } from './records';
 
 export const ANSWERED_SUGGESTION_TABLE = defineTable({

@@ -1,5 +1,12 @@
-import { baselineTestSchema } from '../domain/schemas';
-import { defineTable, deleteRecord, insertRecord, selectRecord, selectRecords } from './records';
+import { baselineTestSchema } from '../domain/schemas/plan';
+import {
+  defineTable,
+  deleteRecord,
+  insertRecord,
+  selectRecord,
+  selectRecords,
+  selectValues,
+} from './records';
 
 export const BASELINE_TEST_TABLE = defineTable({
   name: 'BaselineTest',
@@ -12,12 +19,13 @@ export function selectActiveBaselineTest(connection) {
   return selectRecord(connection, BASELINE_TEST_TABLE, clause);
 }
 
-export function selectBaselineTest(connection, baselineId) {
-  return selectRecord(connection, BASELINE_TEST_TABLE, 'WHERE id = ?', [baselineId]);
-}
-
 export function selectBaselineTests(connection) {
   return selectRecords(connection, BASELINE_TEST_TABLE, 'ORDER BY localDate, id');
+}
+
+export function selectBaselineTestDates(connection, { startDate, endDate }) {
+  const query = 'SELECT localDate AS value FROM BaselineTest WHERE localDate BETWEEN ? AND ?';
+  return selectValues(connection, query, [startDate, endDate]);
 }
 
 export function insertBaselineTest(connection, fields) {

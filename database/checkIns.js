@@ -1,5 +1,5 @@
 import { REST_READINESS_THRESHOLD } from '../domain/readiness';
-import { checkInSchema } from '../domain/schemas';
+import { checkInSchema } from '../domain/schemas/readiness';
 import {
   defineTable,
   deleteRecord,

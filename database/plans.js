@@ -1,4 +1,4 @@
-import { planSchema } from '../domain/schemas';
+import { planSchema } from '../domain/schemas/plan';
 import { defineTable, insertRecord, selectRecord, selectRecords } from './records';
 
 export const PLAN_TABLE = defineTable({

@@ -1,4 +1,4 @@
-import { profileSchema } from '../domain/schemas';
+import { profileSchema } from '../domain/schemas/profile';
 import { defineTable, selectRecord, upsertRecord } from './records';
 
 export const PROFILE_TABLE = defineTable({

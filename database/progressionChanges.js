@@ -1,4 +1,4 @@
-import { progressionChangeSchema } from '../domain/schemas';
+import { progressionChangeSchema } from '../domain/schemas/training';
 import { defineTable, deleteRecord, insertRecord, selectRecord, selectRecords } from './records';
 
 export const CHANGE_TABLE = defineTable({
@@ -28,6 +28,12 @@ export function selectLatestChange(connection, protocolId) {
 /** Returns the protocol's latest change that is not a hold. */
 export function selectLatestEffectiveChange(connection, protocolId) {
   const clause = "WHERE protocolId = ? AND reason <> 'hold' ORDER BY id DESC";
+  return selectRecord(connection, CHANGE_TABLE, clause, [protocolId]);
+}
+
+export function selectLatestLayoffChange(connection, protocolId) {
+  const clause =
+    "WHERE reason = 'suggestion' AND protocolId = ? AND cause = 'layoff' ORDER BY id DESC";
   return selectRecord(connection, CHANGE_TABLE, clause, [protocolId]);
 }
 

@@ -1,5 +1,5 @@
 import { indexByProtocolId } from '../domain/protocols';
-import { protocolStateSchema } from '../domain/schemas';
+import { protocolStateSchema } from '../domain/schemas/training';
 import { defineTable, selectRecord, selectRecords, upsertRecord } from './records';
 
 export const PROTOCOL_STATE_TABLE = defineTable({

@@ -1,7 +1,7 @@
 // Converts between records and rows. Table and column names come only from table definitions, and
 // values reach SQL only as bound parameters.
 
-import { parseRecord } from '../domain/schemas';
+import * as v from 'valibot';
 
 /** The columns of a table are the fields of its record schema. */
 export function defineTable({
@@ -13,6 +13,13 @@ export function defineTable({
 }) {
   const columns = Object.keys(schema.entries);
   return { name, schema, primaryKey, columns, jsonColumns, booleanColumns };
+}
+
+/** Returns the record without unknown fields. Throws a RangeError that names the invalid field. */
+function parseRecord(schema, record) {
+  const { success, output, issues } = v.safeParse(schema, record, { abortEarly: true });
+  if (success) return output;
+  throw new RangeError(`${v.getDotPath(issues[0])}: ${issues[0].message}`);
 }
 
 function convertRowToRecord(table, row) {

@@ -1,4 +1,4 @@
-import { sessionMoveSchema } from '../domain/schemas';
+import { sessionMoveSchema } from '../domain/schemas/plan';
 import { defineTable, selectRecords, upsertRecord } from './records';
 
 export const SESSION_MOVE_TABLE = defineTable({

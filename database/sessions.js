@@ -1,4 +1,4 @@
-import { sessionSchema } from '../domain/schemas';
+import { sessionSchema } from '../domain/schemas/training';
 import {
   defineTable,
   deleteRecord,

@@ -1,4 +1,4 @@
-import { tweakSchema } from '../domain/schemas';
+import { tweakSchema } from '../domain/schemas/readiness';
 import {
   defineTable,
   deleteRecord,

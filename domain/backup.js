@@ -1,4 +1,4 @@
-// The rules of a backup that span several records. domain/schemas.js checks each record alone.
+// The rules of a backup that span several records. domain/schemas/ checks each record alone.
 
 import { PROTOCOL_IDS } from './protocols';
 

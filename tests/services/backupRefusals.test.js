@@ -59,6 +59,7 @@ test.each([
   ['Session', 0, { rpe: undefined }, 'In session 1 (14 Dec 2026), the RPE is missing.'],
   ['Session', 0, { localDate: '2027-02-30' }, 'In session 1, the day cannot be “2027-02-30”.'],
   ['Session', 0, { note: 'x'.repeat(2001) }, 'In session 1 (14 Dec 2026), the note is not valid.'],
+  ['Session', 0, { date: '9999-12-31T23:00:00-12:00' }, 'cannot be “9999-12-31T23:00:00-12:00”.'],
   ['Session', 0, { completedSets: 6 }, 'the number of sets completed cannot be 6.'],
   ['Session', 1, { id: 1 }, 'the ID is the same as in an earlier session.'],
   ['Profile', 0, { bodyWeightKg: 20 }, 'In profile 1, the body weight in kg cannot be 20.'],
