@@ -10,6 +10,8 @@ import { useReminderSync } from '../hooks/useReminderSync';
 import { useServiceContext } from '../hooks/useServiceContext';
 import { useTrainingData } from '../hooks/useTrainingData';
 import { usePalette } from '../utils/theme';
+import { createRouterOverrides } from './createRouterOverrides';
+import RouteContainer from './RouteContainer';
 import { ROUTES_BY_GATE } from './routes';
 import { useReminderTap } from './useReminderTap';
 
@@ -20,6 +22,10 @@ const SCREEN_OPTIONS = { headerShown: false };
 function selectGate({ hasAccess, baseline }) {
   if (!hasAccess) return 'paywall';
   return baseline === null ? 'onboarding' : 'training';
+}
+
+function renderScreenLayout({ children }) {
+  return <RouteContainer>{children}</RouteContainer>;
 }
 
 /** One native stack. The entitlement and the baseline decide which screens exist in it. */
@@ -49,7 +55,11 @@ export default function RootNavigator() {
       onReady={handleReady}
       onStateChange={handlePendingTap}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderScreenLayout}
+        UNSTABLE_router={createRouterOverrides}
+      >
         {/* The key closes a screen that exists behind two gates when the gate changes. */}
         <Stack.Group navigationKey={gate}>
           {ROUTES_BY_GATE[gate].map((route) => (

@@ -44,6 +44,7 @@ export const ROUTES_BY_GATE = {
     { name: 'SetupGuide', component: SetupGuideScreen },
     { name: 'Why', component: WhyScreen },
     { name: 'Restore', component: RestoreScreen },
+    { name: 'Legal', component: LegalScreen },
   ],
   training: [
     { name: 'Today', component: TodayScreen },

@@ -1,5 +1,6 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { useContext, useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING, TARGET_SIZE } from '../../assets/theme/tokens';
 import { t } from '../../utils/i18n';
@@ -8,6 +9,7 @@ import AppText from './AppText';
 import FormScrollView from './FormScrollView';
 import Icon from './Icon';
 import Row from './Row';
+import { ScreenFocusContext } from './ScreenFocusContext';
 import ToastOutlet from './ToastOutlet';
 import Touchable from './Touchable';
 
@@ -18,6 +20,21 @@ import Touchable from './Touchable';
 export default function BottomSheet({ title, onClose, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useContext(ScreenFocusContext);
+
+  // KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  function handleBackdropPress() {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
+  // A reminder tap can cover the screen. iOS would keep its Modal on top of the new screen, and
+  // Android would dismiss it and never show it again.
+  if (!isScreenFocused) return null;
 
   return (
     <Modal
@@ -28,10 +45,15 @@ export default function BottomSheet({ title, onClose, footer, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.scrim}
+      >
         <View
+          testID="sheet-backdrop"
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={handleBackdropPress}
           style={[styles.backdrop, { minHeight: insets.top + SPACING.page }]}
         />
         <View

@@ -3,7 +3,7 @@ import AppText from './AppText';
 import BottomSheet from './BottomSheet';
 import Button from './Button';
 
-/** Asks before an action. It is open while it is mounted. */
+/** Asks before an action. It is open while it is mounted, and cannot be cancelled while busy. */
 export default function ConfirmSheet({
   title,
   message,
@@ -15,6 +15,10 @@ export default function ConfirmSheet({
   onCancel,
   children,
 }) {
+  function handleClose() {
+    if (!isBusy) onCancel();
+  }
+
   const footer = (
     <>
       <Button
@@ -23,11 +27,11 @@ export default function ConfirmSheet({
         isBusy={isBusy}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel} variant="text" onPress={onCancel} />
+      <Button label={cancelLabel} variant="text" isDisabled={isBusy} onPress={onCancel} />
     </>
   );
   return (
-    <BottomSheet title={title} onClose={onCancel} footer={footer}>
+    <BottomSheet title={title} onClose={handleClose} footer={footer}>
       <AppText color="textSecondary">{message}</AppText>
       {children}
     </BottomSheet>

@@ -27,6 +27,7 @@ export default function Screen({
       behavior="padding"
       // The keyboard covers the bottom inset, which the footer already leaves free.
       keyboardVerticalOffset={-insets.bottom}
+      onAccessibilityEscape={onBack}
       style={styles.screen}
     >
       <ScreenHeader title={title} detail={detail} onBack={onBack} />
