@@ -26,9 +26,11 @@ export default function RestCard({ trainingData, onOverride }) {
       drawing="moon"
     >
       <AppText color="onBand">{formatReason(trainingData.restRecommendation)}</AppText>
-      <Row>
-        <Tag tone="band" icon={faShieldHalved} label={t('today.rest.streakIsSafe')} />
-      </Row>
+      {trainingData.trainingStreak > 0 && (
+        <Row>
+          <Tag tone="band" icon={faShieldHalved} label={t('today.rest.streakIsSafe')} />
+        </Row>
+      )}
       <NextSessionSummary trainingData={trainingData} />
       <Button label={t('today.rest.override')} variant="onBand" onPress={onOverride} />
     </Band>

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import { PROTOCOL_THEMES } from '../../assets/theme/protocolThemes';
 import { SPACING } from '../../assets/theme/tokens';
 import { calculateSetup } from '../../domain/equipment';
+import { isHardProtocol } from '../../domain/schedule';
+import { isWithinHardRecovery } from '../../domain/sessionStart';
 import { buildTimeline, calculateDurationSec } from '../../domain/timeline';
 import { formatDate, formatDuration } from '../../utils/formatTime';
 import { formatParameterLabels, formatProtocolName } from '../../utils/formatTraining';
@@ -25,6 +27,13 @@ function formatOverline({ proposal, protocolState, currentDate }) {
   if (proposal.isSubstitute) return t('today.session.lighter', { duration });
   if (proposal.plannedDate === currentDate) return t('today.session.due', { duration });
   return t('today.session.upcoming', { duration, date: formatDate(proposal.plannedDate) });
+}
+
+function formatDayOffAdvice({ protocolId, isSubstitute }, { baseline, calendar, currentDate }) {
+  if (isSubstitute) return t('today.session.soreDayOff');
+  if (baseline.localDate === currentDate) return t('today.session.tested');
+  const needsRecovery = isHardProtocol(protocolId) && isWithinHardRecovery(calendar);
+  return t(needsRecovery ? 'today.session.recovering' : 'today.session.dayOff');
 }
 
 function formatSwitchLabel({ protocolId, isSubstitute }) {
@@ -67,7 +76,7 @@ export default function SessionCard({
       <TagList labels={formatParameterLabels(protocolState)} />
       {dailyPlan.status === 'dayOff' && (
         <AppText variant="caption" color="onHeaderMuted">
-          {proposal.isSubstitute ? t('today.session.soreDayOff') : t('today.session.dayOff')}
+          {formatDayOffAdvice(proposal, trainingData)}
         </AppText>
       )}
       {children}

@@ -63,6 +63,18 @@ test('a day off shows the next session with its date', async () => {
   expect(screen.getByRole('heading', { name: 'Power Endurance' })).toBeOnTheScreen();
 });
 
+test.each([
+  ['new-plan', '2027-01-11', 'You tested today. Rest your fingers until this session.'],
+  ['done-today', '2027-01-12', 'Today is a day off. Your fingers are still recovering.'],
+  ['done-today', '2027-01-14', 'Today is a day off. You can do this one early.'],
+])('the day off of %s on %s says "%s"', async (scenario, localDate, expectedText) => {
+  const context = await renderApp({ scenario });
+
+  await resumeOnDate(context, localDate);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('a finished day', () => {
   test('says that it is done, in place of Start', async () => {
     await renderApp({ scenario: 'done-today' });

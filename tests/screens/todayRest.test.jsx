@@ -29,6 +29,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  ['a streak of 1', 'day-off', 1],
+  ['no streak', 'training-day', 0],
+])('the rest card with %s (%s) has %i streak tags', async (_, scenario, expectedCount) => {
+  await launchWithLowReadiness(await createTestContext({ scenario }));
+
+  expect(screen.queryAllByText('Your streak is safe')).toHaveLength(expectedCount);
+});
+
 test('the rest card shows the next session that is not hidden', async () => {
   await renderApp({ scenario: 'low-readiness' });
 

@@ -25,7 +25,7 @@ async function openCheckInDetail(page) {
 /** States that a scenario reaches with no further step, as `[name, scenario, expectedText]`. */
 const SCENARIO_STATES = [
   ['today-training-day', 'training-day', "Today's session"],
-  ['today-new-plan', 'new-plan', 'Today is a day off'],
+  ['today-new-plan', 'new-plan', 'You tested today'],
   ['today-day-off', 'day-off', 'Today is a day off'],
   ['today-done', 'done-today', 'Done for today'],
   ['today-rpe-pending', 'rpe-pending', 'Rate session'],
