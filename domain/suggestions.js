@@ -3,7 +3,7 @@
 // suggestion stores its keys, and it returns only with a key that is not stored.
 
 import { countDaysBetween, DAYS_PER_WEEK, getLaterDate } from './dates';
-import { calculateLoadStep, calculateTotalLoad, scaleLoad } from './loads';
+import { calculateLoadStep, calculateTotalLoad, roundLoad, scaleLoad } from './loads';
 import { advanceProtocol, changeVariable, reduceLoad } from './progression';
 import { isProtocolHidden } from './readiness';
 
@@ -15,16 +15,14 @@ const STALL_DELOAD = { sessionCount: 2, percent: 10 };
 
 export const STALL_THRESHOLD = 4;
 export const SESSIONS_BEFORE_RETEST = 2;
+/** The maximum length of `recentSessions`, which covers regular training and a recent layoff. */
+export const RECENT_SESSION_COUNT = 12;
 
-function isEffectiveUpdate(update) {
-  return update !== null && update.change.from !== update.change.to;
-}
-
-function reduceLoadForLayoff({ protocolState, latestChange }, { percent, lastActivityDate }) {
+function reduceLoadForLayoff({ protocolState, layoffChange }, { percent, lastActivityDate }) {
   // The long-layoff reduction replaces an accepted short-layoff one; the two do not compound.
   const isAlreadyReduced =
-    latestChange?.cause === 'layoff' && latestChange.localDate > lastActivityDate;
-  const initialLoadKg = isAlreadyReduced ? latestChange.from : protocolState.loadKg;
+    layoffChange?.to === protocolState.loadKg && layoffChange.localDate > lastActivityDate;
+  const initialLoadKg = isAlreadyReduced ? layoffChange.from : protocolState.loadKg;
   const value = scaleLoad(initialLoadKg, 100 - percent);
   return changeVariable(protocolState, { variable: 'load', value, cause: 'layoff' });
 }
@@ -39,7 +37,7 @@ function suggestLayoffReduction({ protocols, recentSessions, baseline, currentDa
   const { percent } = isLongLayoff ? LONG_LAYOFF : SHORT_LAYOFF;
   const updates = protocols
     .map((protocol) => reduceLoadForLayoff(protocol, { percent, lastActivityDate }))
-    .filter(isEffectiveUpdate);
+    .filter(({ change }) => change.to < change.from);
   if (updates.length === 0) return null;
   const causeKeys = [`layoff:${lastActivityDate}:${percent}`];
   return { kind: 'layoff', causeKeys, updates, dayCount, percent, isLongLayoff };
@@ -64,7 +62,8 @@ function suggestTweakRecovery(protocol, bodyWeightKg) {
     latestChange.sessionId === lastSession.id && latestChange.reason === 'hold';
   if (!isLatestChangeHold || !isWithinTarget(lastSession)) return null;
 
-  const value = Math.min(protocolState.loadKg + calculateLoadStep(bodyWeightKg), preTweakLoadKg);
+  const steppedLoadKg = roundLoad(protocolState.loadKg + calculateLoadStep(bodyWeightKg));
+  const value = Math.min(steppedLoadKg, preTweakLoadKg);
   return {
     kind: 'tweakRecovery',
     causeKeys: [`tweakRecovery:${lastSession.date}`],
@@ -74,15 +73,24 @@ function suggestTweakRecovery(protocol, bodyWeightKg) {
   };
 }
 
-/** Returns the completed sessions since the latest long layoff after the baseline, or null. */
-function countSessionsSinceLongLayoff({ recentSessions, baseline, currentDate }) {
+/**
+ * Returns the latest long layoff since the baseline as `{ startDate, sessionCount }`, or null.
+ * `sessionCount` counts the sessions completed after it.
+ */
+function findLongLayoff({ recentSessions, baseline, currentDate }) {
   const sessions = recentSessions.filter((session) => session.localDate >= baseline.localDate);
-  const dates = [currentDate, ...sessions.map((session) => session.localDate), baseline.localDate];
+  const dates = [currentDate, ...sessions.map((session) => session.localDate)];
+  // A full list omits older sessions, so its distance from the baseline is not a layoff.
+  if (sessions.length < RECENT_SESSION_COUNT) dates.push(baseline.localDate);
   const layoffIndex = dates
     .slice(1)
     .findIndex((date, index) => countDaysBetween(date, dates[index]) >= LONG_LAYOFF.dayCount);
   if (layoffIndex === -1) return null;
-  return sessions.slice(0, layoffIndex).filter(({ status }) => status === 'completed').length;
+  const laterSessions = sessions.slice(0, layoffIndex);
+  return {
+    startDate: dates[layoffIndex + 1],
+    sessionCount: laterSessions.filter(({ status }) => status === 'completed').length,
+  };
 }
 
 function isTrainingRegular({ recentSessions, currentDate }) {
@@ -93,9 +101,8 @@ function isTrainingRegular({ recentSessions, currentDate }) {
 
 function listRetestCauses(facts, baselineAgeDays) {
   const { baseline, protocols, baselineCrossingChange } = facts;
-  const sessionCountSinceLayoff = countSessionsSinceLongLayoff(facts);
-  const isAfterLayoff = sessionCountSinceLayoff !== null;
-  if (isAfterLayoff && sessionCountSinceLayoff < SESSIONS_BEFORE_RETEST) return [];
+  const layoff = findLongLayoff(facts);
+  if (layoff !== null && layoff.sessionCount < SESSIONS_BEFORE_RETEST) return [];
 
   const maxProtocol = protocols.find(({ protocolState }) => protocolState.protocolId === 'max');
   const baselineTotalKg = calculateTotalLoad(baseline.maxAddedKg, baseline.bodyWeightKg);
@@ -105,7 +112,7 @@ function listRetestCauses(facts, baselineAgeDays) {
   if (maxProtocol.protocolState.loadKg > baselineTotalKg) {
     causes.push({ cause: 'loadAboveBaseline', occurrence: baselineCrossingChange?.date });
   }
-  if (isAfterLayoff) causes.push({ cause: 'longLayoff', occurrence: intervalCount });
+  if (layoff !== null) causes.push({ cause: 'longLayoff', occurrence: layoff.startDate });
   if (intervalCount > 0 && isTrainingRegular(facts)) {
     causes.push({ cause: 'baselineAge', occurrence: intervalCount });
   }
@@ -140,7 +147,7 @@ function suggestStallResponse({ protocolState, latestEffectiveChange, sessions }
   const update = isDeload
     ? reduceLoad(protocolState, { percent: STALL_DELOAD.percent, cause: 'stallDeload' })
     : advanceProtocol(protocolState, { bodyWeightKg, cause: 'stallAdvance' });
-  if (!isEffectiveUpdate(update)) return null;
+  if (update === null || update.change.from === update.change.to) return null;
 
   const stallStart = latestEffectiveChange?.date ?? 'initial';
   const occurrence = Math.floor(stallCount / STALL_THRESHOLD);
@@ -166,7 +173,7 @@ function isSafeSuggestion(suggestion, { hasActiveTweak, restRecommendation }) {
  * 'stallDeload' or 'stallAdvance'. Session lists are newest first. `facts` has `currentDate`,
  * `bodyWeightKg`, `baseline`, `recentSessions`, `baselineCrossingChange`, `hasActiveTweak`,
  * `restRecommendation`, the Set `answeredKeys`, and `protocols`: for each protocol,
- * `{ protocolState, sessions, latestChange, latestEffectiveChange, preTweakLoadKg }`.
+ * `{ protocolState, sessions, latestChange, latestEffectiveChange, layoffChange, preTweakLoadKg }`.
  */
 export function selectSuggestion(facts) {
   const { protocols, bodyWeightKg, answeredKeys } = facts;

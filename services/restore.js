@@ -6,6 +6,7 @@ import {
 import { BackupError, MAX_BACKUP_MEGABYTES } from '../domain/backup';
 import { parseBackup } from './backupFormat';
 import { syncReminders } from './reminders';
+import { recoverInterruptedSession } from './startup';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -45,6 +46,7 @@ export async function pickBackup({ database, files }) {
  */
 export async function restoreBackup(context, { records }) {
   await context.database.write((connection) => replaceAllRecords(connection, records));
+  await recoverInterruptedSession(context);
   try {
     const { wasDenied } = await syncReminders(context);
     return { wereRemindersDisabled: wasDenied };

@@ -9,11 +9,15 @@ import { selectProtocolState, upsertProtocolState } from '../../database/protoco
 import { selectLatestSession } from '../../database/sessions';
 import { calculateProgression, holdProtocol } from '../../domain/progression';
 
-async function storeUpdate(connection, update, { time, sessionId = null, tweakId = null }) {
+function insertUpdateChange(connection, update, { time, sessionId = null, tweakId = null }) {
   const { protocolState, change, cause } = update;
   const { protocolId } = protocolState;
-  await upsertProtocolState(connection, protocolState);
   return insertChange(connection, { ...change, ...time, cause, protocolId, sessionId, tweakId });
+}
+
+async function storeUpdate(connection, update, origin) {
+  await upsertProtocolState(connection, update.protocolState);
+  return insertUpdateChange(connection, update, origin);
 }
 
 /** Returns the completed session that still waits for its RPE and its progression, or null. */
@@ -26,7 +30,7 @@ export async function readUnratedSession(connection) {
 /** Gives an unrated session its one change, because a later event made its snapshot obsolete. */
 export function holdUnratedSession(connection, session, time) {
   const update = holdProtocol(session.paramsSnapshot, 'unrated');
-  return storeUpdate(connection, update, { time, sessionId: session.id });
+  return insertUpdateChange(connection, update, { time, sessionId: session.id });
 }
 
 /** Stores progression updates that no session caused, and returns their changes. */
@@ -43,7 +47,7 @@ export async function applyProtocolUpdates(connection, updates, { time, tweakId 
   return changes;
 }
 
-/** Runs progression from the session's snapshot, replacing the change that it made before. */
+/** Runs progression from the session's snapshot. A change that replaces another keeps its date. */
 export async function applySessionProgression(connection, session, time) {
   const previousChange = await selectSessionChange(connection, session.id);
   if (previousChange) await deleteChange(connection, previousChange.id);
@@ -59,15 +63,19 @@ export async function applySessionProgression(connection, session, time) {
     await upsertProtocolState(connection, update.protocolState);
     return;
   }
-  await storeUpdate(connection, update, { time, sessionId: session.id });
+  const { date, localDate } = previousChange ?? time;
+  await storeUpdate(connection, update, { time: { date, localDate }, sessionId: session.id });
 }
 
 /** True when something other than this session has changed its protocol since it started. */
 export async function hasProtocolChangedSince(connection, session) {
-  if (await selectSessionChange(connection, session.id)) {
+  const change = await selectSessionChange(connection, session.id);
+  if (change !== null) {
     const latestChange = await selectLatestChange(connection, session.protocolId);
-    return latestChange.sessionId !== session.id;
+    if (latestChange.id !== change.id) return true;
+    if (change.cause !== 'unrated') return false;
   }
+  // Progression has not written the state, so any difference from the snapshot has another cause.
   const protocolState = await selectProtocolState(connection, session.protocolId);
   return Object.keys(protocolState).some(
     (field) => protocolState[field] !== session.paramsSnapshot[field],

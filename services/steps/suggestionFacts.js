@@ -2,16 +2,14 @@ import { selectAnsweredCauseKeys } from '../../database/answeredSuggestions';
 import {
   selectLatestChange,
   selectLatestEffectiveChange,
+  selectLatestLayoffChange,
   selectLoadCrossingChange,
   selectPreTweakLoad,
 } from '../../database/progressionChanges';
 import { selectProtocolSessions, selectRecentSessions } from '../../database/sessions';
 import { calculateTotalLoad } from '../../domain/loads';
 import { PROTOCOL_IDS } from '../../domain/protocols';
-import { STALL_THRESHOLD } from '../../domain/suggestions';
-
-// Enough sessions to judge regular training and to find a layoff of the last few weeks.
-const RECENT_SESSION_COUNT = 12;
+import { RECENT_SESSION_COUNT, STALL_THRESHOLD } from '../../domain/suggestions';
 
 async function readProtocolFacts(connection, protocolState) {
   const { protocolId } = protocolState;
@@ -20,6 +18,7 @@ async function readProtocolFacts(connection, protocolState) {
     sessions: await selectProtocolSessions(connection, { protocolId, limit: STALL_THRESHOLD }),
     latestChange: await selectLatestChange(connection, protocolId),
     latestEffectiveChange: await selectLatestEffectiveChange(connection, protocolId),
+    layoffChange: await selectLatestLayoffChange(connection, protocolId),
     preTweakLoadKg: await selectPreTweakLoad(connection, protocolId),
   };
 }

@@ -135,6 +135,15 @@ describe('restoreBackup', () => {
     expect(JSON.stringify(await dumpDatabase(context))).not.toContain('unknown');
   });
 
+  test('abandons a session that was running when the backup was made', async () => {
+    const source = await createTestContext({ scenario: 'interrupted-session' });
+    const target = await createTestContext({ scenario: 'subscribed' });
+
+    await restoreFile(target, await exportBackupText(source));
+
+    expect((await readRecords(target)).Session).toMatchObject([{ status: 'abandoned' }]);
+  });
+
   test('discards an unfinished baseline test', async () => {
     const context = await createTestContext();
     await saveBaselineDraft(context, { attempts: [] });

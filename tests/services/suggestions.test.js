@@ -7,6 +7,7 @@ import {
 import { adjustProtocol } from '../../services/adjustments';
 import { saveBaselineTest } from '../../services/baseline';
 import { saveCheckIn } from '../../services/checkIns';
+import { rateSession } from '../../services/sessions';
 import { acceptSuggestion, dismissSuggestion } from '../../services/suggestions';
 import { loadTrainingData } from '../../services/trainingData';
 import { createTestContext, readProtocolState } from '../helpers/testContext';
@@ -64,6 +65,24 @@ describe('layoff', () => {
     await runEasySessions(context, [0]);
 
     expect(await loadSuggestion(context, 14)).toMatchObject({ kind: 'layoff' });
+  });
+
+  test('does not raise a reduced load when travel moves the date back to day 41', async () => {
+    const context = await createTestContext({ scenario: 'new-plan' });
+
+    await answerSuggestion(context, acceptSuggestion, 42);
+
+    expect(await loadSuggestion(context, 41)).toBeNull();
+  });
+
+  test('does not compound the two reductions after an adjustment of reps', async () => {
+    const context = await createTestContext({ scenario: 'new-plan' });
+    await answerSuggestion(context, acceptSuggestion, 14);
+    await adjustProtocol(shiftContext(context, 20), { protocolId: 'power', values: { reps: 5 } });
+
+    await answerSuggestion(context, acceptSuggestion, 42);
+
+    expect((await readProtocolState(context, 'power')).loadKg).toBe(40.5);
   });
 });
 
@@ -142,6 +161,45 @@ describe('retest', () => {
     await runEasySessions(context, dayOffsets);
 
     expect((await loadSuggestion(context, dayOffsets.at(-1)))?.cause).toBe(expectedCause);
+  });
+
+  test('reports no long layoff after 20 weekly sessions', async () => {
+    const context = await createTestContext({ scenario: 'new-plan' });
+    const dayOffsets = Array.from({ length: 20 }, (_, weekIndex) => (weekIndex + 1) * 7);
+
+    await runEasySessions(context, dayOffsets);
+
+    expect((await loadSuggestion(context, 140)).cause).toBe('baselineAge');
+  });
+
+  test('recurs after a dismissal when a second long layoff ends', async () => {
+    const context = await createTestContext({ scenario: 'new-plan' });
+    await runEasySessions(context, [56, 58]);
+    await answerSuggestion(context, dismissSuggestion, 58);
+
+    await runEasySessions(context, [100, 102]);
+
+    expect(await loadSuggestion(context, 102)).toMatchObject({ cause: 'longLayoff' });
+  });
+
+  test('does not recur after a dismissal for the same long layoff', async () => {
+    const context = await createTestContext({ scenario: 'new-plan' });
+    await runEasySessions(context, [53, 55]);
+
+    await answerSuggestion(context, dismissSuggestion, 55);
+
+    expect(await loadSuggestion(context, 56)).toBeNull();
+  });
+
+  test('does not recur after a dismissal when an RPE edit repeats the same advance', async () => {
+    const context = await createTestContext();
+    await setMaxLoad(context, 84);
+    const sessionId = await runSession(context, { protocolId: 'max', rpe: 5 });
+    await answerSuggestion(context, dismissSuggestion);
+
+    await rateSession(shiftContext(context, 1), { sessionId, rpe: 6 });
+
+    expect(await loadSuggestion(context, 1)).toBeNull();
   });
 });
 
