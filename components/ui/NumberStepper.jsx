@@ -87,7 +87,9 @@ export default function NumberStepper({
             inputMode={isInteger ? 'numeric' : 'decimal'}
             enterKeyHint="done"
             maxLength={MAX_TEXT_LENGTH}
-            selectTextOnFocus
+            // Android also selects all text at the first layout after focus. The first typed digit
+            // changes the width, so the second digit would replace it.
+            selectTextOnFocus={typedText === null}
             allowFontScaling={false}
             style={[
               styles.input,
