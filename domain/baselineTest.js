@@ -110,14 +110,24 @@ function estimateNextAttempt({ attempts, previousBaseline }, profile) {
   return { reason: 'between', addedKg: (bestKg + failedKg) / 2 };
 }
 
+/** Returns the multiple of the weight step that is nearest to `addedKg` and within the limits. */
+function roundWithinLimits(addedKg, profile) {
+  const stepKg = getWeightStepKg(profile);
+  const minAddedKg = calculateAddedLoad(MIN_BASELINE_TOTAL_KG, profile.bodyWeightKg);
+  const loadableRange = {
+    min: Math.ceil(minAddedKg / stepKg) * stepKg,
+    max: Math.floor(MAX_ADDED_KG / stepKg) * stepKg,
+  };
+  return roundToStep(clampToRange(addedKg, loadableRange), stepKg);
+}
+
 /**
  * Returns a loadable `addedKg` for the next attempt, and its `reason`: 'first', 'heavier',
  * 'lighter', 'between', or 'limitFound' when no weight step fits between held and failed.
  */
 export function suggestNextAttempt({ attempts, previousBaseline }, profile) {
   const { reason, addedKg } = estimateNextAttempt({ attempts, previousBaseline }, profile);
-  const loadableKg = roundToStep(addedKg, getWeightStepKg(profile));
-  return { reason, addedKg: clampAddedLoad(loadableKg, profile.bodyWeightKg) };
+  return { reason, addedKg: roundWithinLimits(addedKg, profile) };
 }
 
 /** Returns the set-up of an attempt. The climber chose `addedKg`, so it is not rounded to a step. */

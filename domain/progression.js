@@ -13,7 +13,7 @@ import { isAbandonedEarly, isLighterThanSetup } from './sessions';
 
 export const RPE_MARGIN = 2;
 export const TWEAK_REDUCTION_PERCENT = 10;
-export const FIXED_VARIABLE_STEPS = { reps: 1, sets: 1, hangSec: 2 };
+const FIXED_VARIABLE_STEPS = { reps: 1, sets: 1, hangSec: 2 };
 
 export const REASONS_BY_CAUSE = {
   belowTarget: 'advance',
@@ -57,16 +57,20 @@ export function holdProtocol(protocolState, cause) {
   };
 }
 
+function roundVariable(variable, value) {
+  return variable === 'load' ? roundLoad(value) : Math.round(value);
+}
+
 function stepVariable(protocolState, { variable, direction, bodyWeightKg, cause }) {
   const step =
     variable === 'load' ? calculateLoadStep(bodyWeightKg) : FIXED_VARIABLE_STEPS[variable];
   const steppedValue = getVariableValue(protocolState, variable) + direction * step;
-  const value = clampToRange(steppedValue, VARIABLE_LIMITS[variable]);
+  const value = clampToRange(roundVariable(variable, steppedValue), VARIABLE_LIMITS[variable]);
   return changeVariable(protocolState, { variable, value, cause });
 }
 
 /** Returns the first variable from `nextVariable` on that is below its cap, or null. */
-export function findAdvanceableVariable(protocolState) {
+function findAdvanceableVariable(protocolState) {
   const { rotation } = PROTOCOLS[protocolState.protocolId];
   const startIndex = rotation.indexOf(protocolState.nextVariable);
   const candidates = [...rotation.slice(startIndex), ...rotation.slice(0, startIndex)];
@@ -109,7 +113,7 @@ function findHoldCause(protocolState, session) {
  * session changes nothing: it has no RPE yet, or it was abandoned late without a high RPE.
  */
 export function calculateProgression({ protocolState, session, lastChangedVariable }) {
-  const { bodyWeightKg } = session;
+  const { bodyWeightKg, status, rpe = null } = session;
 
   const regressCause = findRegressCause(protocolState, session);
   if (regressCause !== null) {
@@ -119,7 +123,7 @@ export function calculateProgression({ protocolState, session, lastChangedVariab
       cause: regressCause,
     });
   }
-  if (session.status !== 'completed' || session.rpe === null) {
+  if (status !== 'completed' || rpe === null) {
     return { protocolState, change: null, cause: null };
   }
 
@@ -147,7 +151,7 @@ export function adjustVariable(protocolState, { variable, value, cause }) {
     throw new RangeError(`variable ${variable} is not adjustable for protocolId ${protocolId}`);
   }
   const limits = VARIABLE_LIMITS[variable];
-  const roundedValue = variable === 'load' ? roundLoad(value) : Math.round(value);
+  const roundedValue = roundVariable(variable, value);
   if (!isInRange(roundedValue, limits)) {
     throw new RangeError(
       `${variable} must be from ${limits.min} to ${limits.max}, received ${value}`,

@@ -1,29 +1,34 @@
+import { selectProfile } from '../database/profile';
 import { selectProtocolState } from '../database/protocolStates';
 import { selectSession, updateSession } from '../database/sessions';
-import { clampToRange, VARIABLE_LIMITS } from '../domain/limits';
-import { adjustVariable } from '../domain/progression';
+import { adjustVariable, changeVariable } from '../domain/progression';
+import { calculateAdoptedLoad } from '../domain/sessionReview';
 import { getCurrentTime } from './currentTime';
 import { applyProtocolUpdates, readSessionOutcome } from './steps/protocolUpdates';
 
-async function applyAdjustments(connection, { protocolId, values, cause, time }) {
-  let protocolState = await selectProtocolState(connection, protocolId);
-  const updates = [];
-  for (const [variable, value] of Object.entries(values)) {
-    const update = adjustVariable(protocolState, { variable, value, cause });
-    if (update.change.from !== update.change.to) {
-      updates.push(update);
-      protocolState = update.protocolState;
-    }
-  }
-  return applyProtocolUpdates(connection, updates, { time });
+/** Stores `value` without rounding. Returns the changes: none when it equals the stored value. */
+async function applyExactValue(connection, { protocolId, variable, value, cause, time }) {
+  const protocolState = await selectProtocolState(connection, protocolId);
+  const update = changeVariable(protocolState, { variable, value, cause });
+  return update.change.from === value ? [] : applyProtocolUpdates(connection, [update], { time });
 }
 
 /** `values` maps variables to new values, as in `{ load: 52.5, reps: 7 }`. Returns the changes. */
 export function adjustProtocol({ database, clock }, { protocolId, values }) {
-  const time = getCurrentTime(clock);
-  return database.write((connection) =>
-    applyAdjustments(connection, { protocolId, values, cause: 'adjustment', time }),
-  );
+  return database.write(async (connection) => {
+    let protocolState = await selectProtocolState(connection, protocolId);
+    const updates = [];
+    for (const [variable, value] of Object.entries(values)) {
+      const update = adjustVariable(protocolState, { variable, value, cause: 'adjustment' });
+      const { from, to } = update.change;
+      // An adopted load can be unrounded, and passing it back unedited must not round it.
+      if (value !== from && to !== from) {
+        updates.push(update);
+        protocolState = update.protocolState;
+      }
+    }
+    return applyProtocolUpdates(connection, updates, { time: getCurrentTime(clock) });
+  });
 }
 
 /** Restores the value that the session's progression changed, and clears its notice on Today. */
@@ -33,9 +38,10 @@ export function revertSessionChange({ database, clock }, { sessionId }) {
     const { change, canRevert } = await readSessionOutcome(connection, session);
     if (!canRevert) throw new RangeError(`sessionId ${sessionId} has no change to revert`);
     await updateSession(connection, { ...session, hasInterruptionNotice: false });
-    return applyAdjustments(connection, {
+    return applyExactValue(connection, {
       protocolId: session.protocolId,
-      values: { [change.variable]: change.from },
+      variable: change.variable,
+      value: change.from,
       cause: 'revert',
       time: getCurrentTime(clock),
     });
@@ -46,9 +52,10 @@ export function revertSessionChange({ database, clock }, { sessionId }) {
 export function adoptActualLoad({ database, clock }, { sessionId }) {
   return database.write(async (connection) => {
     const { protocolId, actualLoadKg } = await selectSession(connection, sessionId);
-    return applyAdjustments(connection, {
+    return applyExactValue(connection, {
       protocolId,
-      values: { load: clampToRange(actualLoadKg, VARIABLE_LIMITS.load) },
+      variable: 'load',
+      value: calculateAdoptedLoad(actualLoadKg, await selectProfile(connection)),
       cause: 'actualLoad',
       time: getCurrentTime(clock),
     });

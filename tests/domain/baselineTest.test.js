@@ -7,6 +7,7 @@ import {
   selectTestEdge,
   suggestNextAttempt,
 } from '../../domain/baselineTest';
+import { convertFromKg } from '../../domain/units';
 
 const PROFILE = { ...SAMPLE_PROFILE, assistMethod: 'pulley', weightStepKg: null };
 
@@ -99,6 +100,15 @@ describe('suggestNextAttempt', () => {
 
   test('never goes below a total of 15 kg', () => {
     expect(suggestAfterAttempts([createFailedAttempt(-50)]).addedKg).toBe(-55);
+  });
+
+  test.each([
+    ['minimum', createFailedAttempt(-50), -121],
+    ['maximum', createHeldAttempt(149), 330],
+  ])('suggests whole pounds at the %s load', (_, attempt, expectedLb) => {
+    const { addedKg } = suggestAfterAttempts([attempt], { units: 'lb' });
+
+    expect(convertFromKg(addedKg, 'lb')).toBe(expectedLb);
   });
 });
 

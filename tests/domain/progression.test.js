@@ -152,6 +152,19 @@ describe('an abandoned session', () => {
   });
 });
 
+test.each([
+  [{ status: 'completed', rpe: 5 }, 69],
+  [{ status: 'completed' }, 67],
+  [{ status: 'abandoned', completedSets: 1 }, 65],
+])('a session with only %j and bodyWeightKg gives a load of %d kg', (fields, expectedLoadKg) => {
+  const { protocolState } = calculateProgression({
+    protocolState: buildProtocolState('max'),
+    session: { ...fields, bodyWeightKg: 70 },
+  });
+
+  expect(protocolState.loadKg).toBe(expectedLoadKg);
+});
+
 test('a tweak cuts the load by 10%', () => {
   const { change } = reduceLoadForTweak(buildProtocolState('max'));
 

@@ -1,6 +1,7 @@
 import { findActualLoadOffer } from '../../domain/sessionReview';
 import { buildProtocolState, buildSession, buildTweak } from '../helpers/builders';
 
+const PROFILE = { bodyWeightKg: 70, units: 'kg', assistMethod: 'pulley', weightStepKg: null };
 const ACTIVE_TWEAK = { activeTweaks: [buildTweak({ pain: 2 })] };
 const LOW_READINESS = { restRecommendation: { reason: 'readiness', tweak: null } };
 
@@ -25,7 +26,7 @@ describe('findActualLoadOffer for a set-up of 67 kg', () => {
     const session = buildSession(protocolState, { actualLoadKg });
 
     const loadKg = findActualLoadOffer(
-      { session, protocolState, laterChange },
+      { session, protocolState, laterChange, profile: PROFILE },
       { activeTweaks: [], restRecommendation: null, ...readiness },
     );
 

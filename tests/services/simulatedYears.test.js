@@ -6,6 +6,7 @@ import { createTestContext, readRecords } from '../helpers/testContext';
 
 const ACTION_COUNT = 1000;
 const PARAMETER_FIELDS = ['loadKg', 'hangSec', 'restSec', 'reps', 'sets', 'setRestSec', 'edgeMm'];
+const COPIED_LOAD_CAUSES = ['actualLoad', 'revert', 'tweakRecovery'];
 const SESSION_ACTIONS = ['train', 'trainOnTarget', 'skipRating', 'endEarly', 'killSession'];
 
 /** Returns each action with the training data before and after it, and the final records. */
@@ -63,10 +64,13 @@ describe.each([1, 2, 3, 4, 5])('random actions with seed %d', (seed) => {
     expect(values.filter((value) => !(value >= floor && value <= cap))).toEqual([]);
   });
 
-  test('keep every load a multiple of 0.5 kg', () => {
-    const loads = records.ProgressionChange.filter(({ variable }) => variable === 'load');
+  test('round every calculated load to a multiple of 0.5 kg', () => {
+    const loadChanges = records.ProgressionChange.filter(
+      ({ variable, reason, cause }) =>
+        variable === 'load' && reason !== 'hold' && !COPIED_LOAD_CAUSES.includes(cause),
+    );
 
-    expect(loads.filter(({ to }) => to % 0.5 !== 0)).toEqual([]);
+    expect(loadChanges.filter(({ to }) => to % 0.5 !== 0)).toEqual([]);
   });
 
   test('never let a session change two variables', () => {
