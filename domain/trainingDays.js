@@ -1,5 +1,5 @@
-// A training log holds what is needed to judge the days of a date range:
-// `{ schedule, completedDates, lowReadinessDates, tweaks }`. Both date collections are Sets.
+// A training log holds what is needed to evaluate the days of a date range:
+// `{ schedule, completedDates, testDates, lowReadinessDates, tweaks }`. The dates are in Sets.
 
 import { isRestAdvised } from './readiness';
 import { getPlannedProtocolId } from './schedule';
@@ -15,6 +15,7 @@ function wasRestRecommended({ lowReadinessDates, tweaks }, date) {
 
 function getDayStatus(trainingLog, { date, plannedProtocolId, currentDate }) {
   if (trainingLog.completedDates.has(date)) return 'trained';
+  if (trainingLog.testDates.has(date)) return 'tested';
   if (plannedProtocolId === null) return 'unscheduled';
   if (date > currentDate) return 'planned';
   if (wasRestRecommended(trainingLog, date)) return 'rested';
@@ -22,8 +23,9 @@ function getDayStatus(trainingLog, { date, plannedProtocolId, currentDate }) {
 }
 
 /**
- * Returns `{ date, plannedProtocolId, status }`. `status` is 'trained', 'unscheduled', 'planned',
- * 'rested' (scheduled, but rest was recommended) or 'missed'.
+ * Returns `{ date, plannedProtocolId, status }`. `status` is 'trained', 'tested' (a baseline test
+ * and no completed session), 'unscheduled', 'planned', 'rested' (scheduled, but rest was
+ * recommended) or 'missed'.
  */
 export function evaluateTrainingDay(trainingLog, { date, currentDate }) {
   const plannedProtocolId = getPlannedProtocolId(trainingLog.schedule, date);

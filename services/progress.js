@@ -76,7 +76,7 @@ export function loadProtocolTrend({ database, clock }, parameters) {
 /**
  * Returns `{ monthStart, days, hasPreviousMonth, hasNextMonth }`. Each day is `{ date, status,
  * protocolId, hasCheckIn }`, with the protocol that was trained last on it, or else the planned one.
- * `status` is that of `evaluateTrainingDay`, or 'tested' for a day off with a baseline test.
+ * `status` is that of `evaluateTrainingDay`.
  */
 export function loadCalendarMonth({ database, clock }, { monthStart }) {
   const currentDate = clock.getLocalDate();
@@ -87,7 +87,6 @@ export function loadCalendarMonth({ database, clock }, { monthStart }) {
     const recordedRange = await selectRecordedDateRange(connection);
     const trainingLog = await readTrainingLog(connection, dateRange);
     const checkInDates = new Set(await selectCheckInDates(connection, dateRange));
-    const testEntries = await selectEntries(connection, 'baseline', dateRange);
     const sessionEntries = await selectEntries(connection, 'session', dateRange);
     const completedEntries = sessionEntries.filter(({ record }) => record.status === 'completed');
 
@@ -95,14 +94,7 @@ export function loadCalendarMonth({ database, clock }, { monthStart }) {
       const { status, plannedProtocolId } = evaluateTrainingDay(trainingLog, { date, currentDate });
       const session = completedEntries.find((entry) => entry.date === date)?.record;
       const protocolId = session?.protocolId ?? plannedProtocolId;
-      const isTestDay =
-        status === 'unscheduled' && testEntries.some((entry) => entry.date === date);
-      return {
-        date,
-        status: isTestDay ? 'tested' : status,
-        protocolId,
-        hasCheckIn: checkInDates.has(date),
-      };
+      return { date, status, protocolId, hasCheckIn: checkInDates.has(date) };
     });
     return {
       monthStart,

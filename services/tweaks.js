@@ -52,8 +52,12 @@ export function editTweak(context, { tweakId, pain, hasWarningSigns, ...fields }
   });
 }
 
-export function resolveTweak(context, { tweakId }) {
-  return modifyTweak(context, tweakId, markTweakResolved);
+/** Resolves a tweak. An optional `pain` is recorded first, as today's value. */
+export function resolveTweak(context, { tweakId, pain }) {
+  return modifyTweak(context, tweakId, (storedTweak, date) => {
+    const tweak = pain === undefined ? storedTweak : recordPain(storedTweak, { date, pain });
+    return markTweakResolved(tweak, date);
+  });
 }
 
 /** Deletes a tweak. The load cuts that it caused stay. */

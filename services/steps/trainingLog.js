@@ -1,3 +1,4 @@
+import { selectBaselineTestDates } from '../../database/baselineTests';
 import { selectCheckIn, selectLowReadinessDates } from '../../database/checkIns';
 import { selectPlansFrom } from '../../database/plans';
 import { selectSessionMovesFrom } from '../../database/sessionMoves';
@@ -18,6 +19,7 @@ export async function readTrainingLog(connection, dateRange) {
   return {
     schedule: await readSchedule(connection, dateRange.startDate),
     completedDates: new Set(await selectCompletedSessionDates(connection, dateRange)),
+    testDates: new Set(await selectBaselineTestDates(connection, dateRange)),
     lowReadinessDates: new Set(await selectLowReadinessDates(connection, dateRange)),
     tweaks: await selectTweaksBetween(connection, dateRange),
   };

@@ -30,6 +30,7 @@ describe('training streak on Friday', () => {
     const trainingLog = {
       schedule: buildSchedule(scheduleOptions),
       completedDates: new Set(completedDates),
+      testDates: new Set(),
       lowReadinessDates: new Set(lowReadinessDates),
       tweaks,
     };

@@ -58,7 +58,7 @@ export async function holdAttempt(addedWeight) {
 
 /** From the rest before the repeater: runs it for `durationSec`, Prepare included, then taps. */
 export async function runRepeater(durationSec) {
-  await pressStepAction('Skip the rest');
+  await pressStepAction('Skip rest');
   await pressStepAction('Start the repeater');
   await runTimerFor(durationSec);
   await tapTimer();

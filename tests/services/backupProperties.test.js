@@ -19,7 +19,8 @@ const SEED = 20;
 async function runScreenQueries(context) {
   await loadTrainingData(context);
   for (const filter of HISTORY_FILTERS) await loadHistoryPage(context, { filter });
-  await progress.loadProgressOverview(context, { rangeId: 'allTime' });
+  const overview = await progress.loadProgressOverview(context, { rangeId: 'allTime' });
+  await progress.loadReadinessTrend(context, overview);
   await progress.loadCalendarMonth(context, { monthStart: '2026-12-01' });
   for (const protocolId of PROTOCOL_IDS) {
     await progress.loadProtocolTrend(context, { rangeId: 'allTime', protocolId });

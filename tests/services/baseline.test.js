@@ -83,6 +83,14 @@ describe('a retest', () => {
 
     expect((await loadTrainingData(context)).trainingStreak).toBe(1);
   });
+
+  test('keeps the training streak when it replaces a scheduled session', async () => {
+    const context = await createTestContext({ scenario: 'done-today' });
+
+    await saveBaselineTest(shiftContext(context, 2), RETEST);
+
+    expect((await loadTrainingData(shiftContext(context, 3))).trainingStreak).toBe(1);
+  });
 });
 
 describe('stored tests', () => {

@@ -26,3 +26,11 @@ test.each([
 
   expect((await readProtocolState(context, 'max')).loadKg).toBe(60.5);
 });
+
+test('resolving with a pain value records it on the date of resolution', async () => {
+  const context = await createTestContext({ scenario: 'active-tweak' });
+
+  const { painLog } = await resolveTweak(context, { tweakId: 1, pain: 0 });
+
+  expect(painLog.at(-1)).toEqual({ date: '2027-01-11', pain: 0 });
+});
