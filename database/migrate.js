@@ -1,7 +1,7 @@
 import initialSchema from './migrations/001-initialSchema';
 
 /** The SQL at index N upgrades `user_version` N to N + 1. Append only. */
-export const MIGRATIONS = [initialSchema];
+const MIGRATIONS = [initialSchema];
 
 export class NewerSchemaError extends Error {
   constructor(storedVersion, supportedVersion) {

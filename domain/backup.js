@@ -112,7 +112,7 @@ function checkReferences(records) {
   });
 }
 
-/** Throws a BackupError unless `records`, valid one by one and keyed by table name, agree. */
+/** Throws a BackupError unless `records`, keyed by table name, are consistent with each other. */
 export function checkBackupIntegrity(records) {
   checkKeys(records);
   checkStallCounts(records);

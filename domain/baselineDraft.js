@@ -14,7 +14,7 @@ import {
 } from './baselineTest';
 import { clampToRange } from './limits';
 import { DEFAULT_WEEKLY_SCHEDULE } from './schedule';
-import { MS_PER_SECOND } from './timerPosition';
+import { MS_PER_SECOND } from './units';
 
 const QUESTION_STEPS = ['safety', 'equipment', 'profile'];
 const TIMER_STEPS = ['warmUpTimer', 'attemptTimer', 'repeaterTimer'];
@@ -110,7 +110,7 @@ export function calculateRemainingRestSec(draft, { restSec, timestampMs }) {
   return clampToRange(restSec - elapsedSec, { min: 0, max: restSec });
 }
 
-/** Returns the fields of the BaselineTest that a finished draft stands for. */
+/** Returns the fields of the BaselineTest of a finished draft. */
 export function getTestResult({ attempts, repeaterReps }, { bodyWeightKg, edgesMm }) {
   // A body weight that was corrected after the attempts can put the best one out of range.
   const maxAddedKg = clampAddedLoad(findBestAddedLoad(attempts), bodyWeightKg);

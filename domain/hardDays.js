@@ -1,5 +1,6 @@
-// A calendar is `{ schedule, currentDate, completedDates, lastHardDate }`, where `lastHardDate` is
-// the date of the latest hard session or baseline test. A session is `{ date, protocolId }`.
+// A calendar is `{ schedule, currentDate, completedDates, testDate, lastHardDate }`. `testDate` is
+// the date of the active baseline test, and `lastHardDate` that of the latest hard session or test.
+// A session is `{ date, protocolId }`.
 
 import { addDays } from './dates';
 import { getPlannedProtocolId, isHardProtocol } from './schedule';

@@ -4,6 +4,7 @@
 import { clampToRange, isInRange, VARIABLE_LIMITS } from './limits';
 import { calculateLoadStep, roundLoad, scaleLoad } from './loads';
 import {
+  compareProtocolStates,
   getVariableValue,
   listAdjustableVariables,
   PROTOCOLS,
@@ -45,7 +46,7 @@ export function changeVariable(protocolState, { variable, value, cause }) {
   };
 }
 
-/** Keeps the parameters. An unrated session is no evidence of a stall, so it is not counted. */
+/** Keeps the parameters. It increments `stallCount` unless `cause` is 'unrated'. */
 export function holdProtocol(protocolState, cause) {
   const variable = protocolState.nextVariable;
   const value = getVariableValue(protocolState, variable);
@@ -165,13 +166,11 @@ export function adjustVariable(protocolState, { variable, value, cause }) {
  * its row marks the retest in the protocol's list of changes.
  */
 export function listRetestUpdates(protocolState, retestedState) {
-  return listAdjustableVariables(protocolState.protocolId)
-    .map((variable) => ({
-      variable,
-      from: getVariableValue(protocolState, variable),
-      to: getVariableValue(retestedState, variable),
-      reason: 'retest',
-    }))
-    .filter((change) => change.variable === 'load' || change.from !== change.to)
-    .map((change) => ({ protocolState: retestedState, change, cause: 'retest' }));
+  return compareProtocolStates(protocolState, retestedState)
+    .filter(({ variable, from, to }) => variable === 'load' || from !== to)
+    .map((difference) => ({
+      protocolState: retestedState,
+      change: { ...difference, reason: 'retest' },
+      cause: 'retest',
+    }));
 }

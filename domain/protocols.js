@@ -62,6 +62,15 @@ export function setVariableValue(protocolState, variable, value) {
   return { ...protocolState, [VARIABLE_FIELDS[variable]]: value };
 }
 
+/** Returns `{ variable, from, to }` for each adjustable variable, changed or not. */
+export function compareProtocolStates(previousState, protocolState) {
+  return listAdjustableVariables(protocolState.protocolId).map((variable) => ({
+    variable,
+    from: getVariableValue(previousState, variable),
+    to: getVariableValue(protocolState, variable),
+  }));
+}
+
 /** The load is adjustable even where the protocol does not progress it. */
 export function listAdjustableVariables(protocolId) {
   return [...new Set(['load', ...PROTOCOLS[protocolId].rotation])];

@@ -55,7 +55,7 @@ export function listMoveTargets(schedule, { plannedDate, currentDate, completedD
   );
 }
 
-/** Accepts null, which stands for a day off. */
+/** `protocolId` is null for a day off. */
 export function isHardProtocol(protocolId) {
   return protocolId !== null && PROTOCOLS[protocolId].isHard;
 }

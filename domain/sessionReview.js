@@ -2,14 +2,14 @@ import { calculateSetup } from './equipment';
 import { clampToRange, isNoteValid, VARIABLE_LIMITS } from './limits';
 import { roundLoad } from './loads';
 import { calculateProgression } from './progression';
-import { getVariableValue, listAdjustableVariables } from './protocols';
+import { compareProtocolStates } from './protocols';
 import { isDifferentFromSetup } from './sessions';
 
 export function countPlannedHangs({ sets, reps }) {
   return sets * reps;
 }
 
-/** A null number stands for typed text that is invalid. */
+/** `missedHangs` and `actualLoadKg` are null when their input text is invalid. */
 export function areActualResultsValid({ missedHangs, actualLoadKg, note }) {
   return missedHangs !== null && actualLoadKg !== null && isNoteValid(note);
 }
@@ -26,13 +26,7 @@ export function isChangeExplainedBySession(session, change) {
 
 /** Returns `{ variable, from, to }` for each variable that differs between two protocol states. */
 export function listStateDifferences(previousState, protocolState) {
-  return listAdjustableVariables(protocolState.protocolId)
-    .map((variable) => ({
-      variable,
-      from: getVariableValue(previousState, variable),
-      to: getVariableValue(protocolState, variable),
-    }))
-    .filter(({ from, to }) => from !== to);
+  return compareProtocolStates(previousState, protocolState).filter(({ from, to }) => from !== to);
 }
 
 /**

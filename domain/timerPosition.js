@@ -2,8 +2,8 @@
 
 import { clampToRange } from './limits';
 import { calculateDurationSec, PREPARE_SEC } from './timeline';
+import { MS_PER_SECOND } from './units';
 
-export const MS_PER_SECOND = 1000;
 export const PREPARE_MS = PREPARE_SEC * MS_PER_SECOND;
 
 export function isHang(segment) {

@@ -1,5 +1,5 @@
-// `painLog` and `warningSignLog` hold one entry per date, oldest first. They let a past day be
-// judged by what was known on that day.
+// `painLog` and `warningSignLog` hold one entry per date, oldest first. A past date is evaluated
+// with the entries up to that date.
 
 import { getLaterDate } from './dates';
 

@@ -1,5 +1,9 @@
 import { BigNumber } from 'bignumber.js';
 
+export const MS_PER_SECOND = 1000;
+export const SECONDS_PER_MINUTE = 60;
+export const MS_PER_MINUTE = SECONDS_PER_MINUTE * MS_PER_SECOND;
+
 const KG_PER_LB = 0.45359237;
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 

@@ -24,7 +24,7 @@ import { readReadiness, readSchedule } from './steps/trainingLog';
 
 const PROGRESSION_INPUT_FIELDS = ['rpe', 'missedHangs', 'actualLoadKg'];
 
-async function moveIfTargetIsFree(connection, schedule, { plannedDate, targetDate }) {
+async function moveSessionIfTargetIsFree(connection, schedule, { plannedDate, targetDate }) {
   const move = createSessionMove(schedule, { plannedDate, targetDate });
   if (move.protocolId === null || getPlannedProtocolId(schedule, targetDate) !== null) return;
   await upsertSessionMove(connection, move);
@@ -40,7 +40,7 @@ async function closeSession(connection, session, time) {
   const { plannedDate, localDate } = session;
   if (isCompleted && plannedDate !== null && plannedDate > localDate) {
     const schedule = await readSchedule(connection, localDate);
-    await moveIfTargetIsFree(connection, schedule, { plannedDate, targetDate: localDate });
+    await moveSessionIfTargetIsFree(connection, schedule, { plannedDate, targetDate: localDate });
   }
   return closedSession;
 }
@@ -52,7 +52,7 @@ async function closeInterruptedSession(connection, time) {
   await closeSession(connection, { ...session, hasInterruptionNotice }, time);
 }
 
-async function settlePreviousSession(connection, time) {
+async function finalizePreviousSession(connection, time) {
   await closeInterruptedSession(connection, time);
   const unratedSession = await readUnratedSession(connection);
   if (unratedSession) await holdUnratedSession(connection, unratedSession, time);
@@ -73,7 +73,7 @@ export function beginSession({ database, clock }, input) {
     if (isProtocolHidden(protocolId, restRecommendation)) {
       throw new RangeError(`protocolId ${protocolId} is hidden while rest is recommended`);
     }
-    await settlePreviousSession(connection, startTime);
+    await finalizePreviousSession(connection, startTime);
 
     const profile = await selectProfile(connection);
     const paramsSnapshot = await selectProtocolState(connection, protocolId);
@@ -159,7 +159,7 @@ export function removeSession({ database, clock }, { sessionId }) {
 
     const dateRange = { startDate: localDate, endDate: localDate };
     if ((await selectCompletedSessionDates(connection, dateRange)).length > 0) return;
-    await moveIfTargetIsFree(connection, await readSchedule(connection, localDate), {
+    await moveSessionIfTargetIsFree(connection, await readSchedule(connection, localDate), {
       plannedDate: localDate,
       targetDate: plannedDate,
     });

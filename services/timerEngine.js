@@ -1,10 +1,5 @@
 import { selectCue } from '../domain/timerCues';
-import {
-  calculateMsUntilNextHang,
-  countProgress,
-  getPosition,
-  MS_PER_SECOND,
-} from '../domain/timerPosition';
+import { calculateMsUntilNextHang, countProgress, getPosition } from '../domain/timerPosition';
 import {
   advanceTimer,
   advanceTimerInBackground,
@@ -18,6 +13,7 @@ import {
   skipSegment,
   stopTimer,
 } from '../domain/timerState';
+import { MS_PER_SECOND } from '../domain/units';
 
 function createSnapshot(timeline, state, revision) {
   return {
@@ -95,7 +91,7 @@ export function createTimerEngine({ timeline, clock, playCue }) {
 
   return {
     getSnapshot: () => snapshot,
-    /** Calls `listener(snapshot, previousSnapshot)` on each change. Returns its unsubscriber. */
+    /** Calls `listener(snapshot, previousSnapshot)` on each change. Returns a function to unsubscribe. */
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween } from '../domain/dates';
+import { SECONDS_PER_MINUTE } from '../domain/units';
 import { t } from './i18n';
 
-const SECONDS_PER_MINUTE = 60;
+const DAY_KEYS_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 /** Formats a `YYYY-MM-DD` date with a date-fns pattern. */
 export function formatDatePattern(localDate, pattern) {
@@ -16,13 +17,15 @@ export function formatDate(localDate, currentDate = localDate) {
   return formatDatePattern(localDate, isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
 }
 
+/** Returns 'yesterday', 'today' or 'tomorrow', or null for any other date. */
+export function getRelativeDayKey(localDate, currentDate) {
+  return DAY_KEYS_BY_OFFSET[countDaysBetween(currentDate, localDate)] ?? null;
+}
+
 /** "Today", "Tomorrow", "Yesterday" or the date. */
 export function formatRelativeDate(localDate, currentDate) {
-  const dayCount = countDaysBetween(currentDate, localDate);
-  if (dayCount === 0) return t('date.today');
-  if (dayCount === 1) return t('date.tomorrow');
-  if (dayCount === -1) return t('date.yesterday');
-  return formatDate(localDate, currentDate);
+  const key = getRelativeDayKey(localDate, currentDate);
+  return key === null ? formatDate(localDate, currentDate) : t(`date.${key}`);
 }
 
 /** "2:06" */

@@ -2,13 +2,11 @@
 
 import { RPE } from '../../domain/limits';
 import { calculateVolumeSec, countCompletedHangs } from '../../domain/sessions';
-import { convertFromKg, convertToKg } from '../../domain/units';
+import { convertFromKg, convertToKg, SECONDS_PER_MINUTE } from '../../domain/units';
 import { formatSessionRpe } from '../../utils/formatRecordSummary';
 import { formatClock } from '../../utils/formatTime';
 import { formatSigned, formatSignedWeight, formatWeight } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
-
-const SECONDS_PER_MINUTE = 60;
 
 function convertToSeconds(minutes) {
   return Math.round(minutes * SECONDS_PER_MINUTE);
