@@ -7,7 +7,7 @@ import { readFixture, readSampleBackup, restoreFile } from '../helpers/backups';
 import { createTestContext, readProtocolState, readRecords } from '../helpers/testContext';
 import { createTestSqlite } from '../helpers/testSqlite';
 
-async function startOnFixture() {
+async function startAppWithFixture() {
   const adapters = await createTestContext({ scenario: 'fresh-install' });
   const sqlite = await createTestSqlite(readFixture('version-1.db'));
   const { context } = await startApp({ ...adapters, sqlite });
@@ -20,13 +20,13 @@ function readSchema({ database }) {
 }
 
 test('the version 1 database opens with all its records', async () => {
-  const context = await startOnFixture();
+  const context = await startAppWithFixture();
 
   expect(await readRecords(context)).toMatchObject(readSampleBackup().records);
 });
 
 test('the version 1 database keeps its entitlement cache', async () => {
-  const { database } = await startOnFixture();
+  const { database } = await startAppWithFixture();
 
   expect(await database.read(selectEntitlementCache)).toEqual({
     active: true,
@@ -39,13 +39,13 @@ test('the version 1 database keeps its entitlement cache', async () => {
 test('the version 1 database migrates to the schema of a new database', async () => {
   const expectedSchema = await readSchema(await createTestContext());
 
-  const context = await startOnFixture();
+  const context = await startAppWithFixture();
 
   expect(await readSchema(context)).toEqual(expectedSchema);
 });
 
 test('the version 1 database accepts a new session', async () => {
-  const context = await startOnFixture();
+  const context = await startAppWithFixture();
 
   await runSession(context, { protocolId: 'max', rpe: 5 });
 

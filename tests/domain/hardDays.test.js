@@ -59,7 +59,7 @@ describe('isMoveNextToHardDay', () => {
     ['before a hard day', MONDAY_MAX, '2027-01-12', true],
     ['beside the day that it leaves', WEDNESDAY_POWER, '2027-01-14', false],
     ['of Capacity after a hard day', FRIDAY_CAPACITY, '2027-01-14', false],
-  ])('judges a move %s', (description, session, targetDate, expectedResult) => {
+  ])('evaluates a move %s', (_, session, targetDate, expectedResult) => {
     expect(isMoveNextToHardDay(buildCalendar(), { session, targetDate })).toBe(expectedResult);
   });
 });

@@ -39,7 +39,7 @@ describe('advance', () => {
     expect(change).toEqual({ variable: 'sets', from: 3, to: 4, reason: 'advance' });
   });
 
-  test('stops a step at the cap', () => {
+  test('clamps a step to the cap', () => {
     const { change } = progressProtocol('capacity', {
       state: { hangSec: 29 },
       session: { rpe: 2 },
@@ -115,13 +115,13 @@ describe('regress', () => {
     expect(update.change).toEqual({ variable: 'load', from: 33.5, to: 31.5, reason: 'regress' });
   });
 
-  test('stops the load at 5 kg', () => {
+  test('clamps the load to 5 kg', () => {
     expect(progressProtocol('max', { state: { loadKg: 6 }, session: { rpe: 10 } }).change.to).toBe(
       5,
     );
   });
 
-  test('leaves nextVariable alone', () => {
+  test('does not change nextVariable', () => {
     const update = progressProtocol('power', {
       state: { nextVariable: 'sets' },
       session: { rpe: 10 },

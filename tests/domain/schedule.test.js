@@ -10,7 +10,7 @@ test('plans nothing before the first plan starts', () => {
 });
 
 describe('listMoveTargets', () => {
-  test('offers the free days within three days that have not passed', () => {
+  test('returns the free dates within three days that have not passed', () => {
     const request = { plannedDate: '2027-01-06', currentDate: '2027-01-04', completedDates: [] };
 
     expect(listMoveTargets(buildSchedule(), request)).toEqual([
@@ -33,7 +33,7 @@ describe('listMoveTargets', () => {
   test.each([
     ['whose day has ended', { currentDate: '2027-01-07', completedDates: [] }],
     ['that is done', { currentDate: '2027-01-06', completedDates: ['2027-01-06'] }],
-  ])('offers nothing for a session %s', (_, request) => {
+  ])('returns no date for a session %s', (_, request) => {
     expect(listMoveTargets(buildSchedule(), { plannedDate: '2027-01-06', ...request })).toEqual([]);
   });
 });

@@ -12,7 +12,7 @@ describe('findActualLoadOffer for a set-up of 67 kg', () => {
     ['keeps the offer above the load floor', { actualLoadKg: 3 }, 5],
     ['offers nothing for the load of the set-up', { actualLoadKg: 67 }, null],
     ['offers nothing that rounds to the current load', { actualLoadKg: 67.2 }, null],
-    ['survives a revert', { actualLoadKg: 70, laterChange: { cause: 'revert' } }, 70],
+    ['offers the load after a revert', { actualLoadKg: 70, laterChange: { cause: 'revert' } }, 70],
     [
       'does not undo a tweak reduction',
       { actualLoadKg: 65, laterChange: { cause: 'newTweak' } },

@@ -39,8 +39,8 @@ test.each([
   [9999, false],
   [10_000, true],
   [18_000, true],
-])('at %i ms hasBegunHang is %s', (elapsedMs, expected) => {
-  expect(countProgress(TIMELINE, createStateAt(elapsedMs)).hasBegunHang).toBe(expected);
+])('at %i ms hasBegunHang is %s', (elapsedMs, expectedResult) => {
+  expect(countProgress(TIMELINE, createStateAt(elapsedMs)).hasBegunHang).toBe(expectedResult);
 });
 
 test.each([

@@ -34,7 +34,7 @@ function applyTransitions(transitions, timeline = MAX_TIMELINE) {
 }
 
 describe('pausing', () => {
-  test('stops the time', () => {
+  test('stops elapsed time', () => {
     const timer = applyTransitions([advanceBy(14), pauseTimer, advanceBy(60)]);
 
     expect(timer).toMatchObject({ status: 'paused', phase: 'hang', remainingSec: 6 });
@@ -52,7 +52,7 @@ describe('pausing', () => {
     expect(timer).toMatchObject({ phase: 'hang', remainingSec: 6 });
   });
 
-  test('restarts the 5 s Prepare when it is paused in turn', () => {
+  test('restarts the 5 s Prepare when it is paused again', () => {
     const resumedHang = [advanceBy(14), pauseTimer, resumeTimer];
 
     const timer = applyTransitions([...resumedHang, advanceBy(4), pauseTimer, resumeTimer]);
@@ -60,7 +60,7 @@ describe('pausing', () => {
     expect(timer).toMatchObject({ phase: 'prepare', remainingSec: 5 });
   });
 
-  test('resumes a rest where it was', () => {
+  test('resumes a rest at its paused position', () => {
     const timer = applyTransitions([advanceBy(50), pauseTimer, resumeTimer]);
 
     expect(timer).toMatchObject({ phase: 'setRest', remainingSec: 150 });
@@ -115,7 +115,7 @@ describe('stopping', () => {
   );
 });
 
-describe('the background', () => {
+describe('time in the background', () => {
   const TWO_UNCONFIRMED_HANGS = [advanceBy(20), advanceInBackgroundBy(400)];
 
   test('lets a hang that had already begun end without a question', () => {

@@ -23,9 +23,12 @@ test('converts 70 kg to 154.3 lb', () => {
   expect(convertFromKg(70, 'lb')).toBe(154.3);
 });
 
-test.each([155, 66.2, 440.9, 142.7])('%d lb survives a round trip through kg', (weightLb) => {
-  expect(convertFromKg(convertToKg(weightLb, 'lb'), 'lb')).toBe(weightLb);
-});
+test.each([155, 66.2, 440.9, 142.7])(
+  '%d lb is unchanged by a round trip through kg',
+  (weightLb) => {
+    expect(convertFromKg(convertToKg(weightLb, 'lb'), 'lb')).toBe(weightLb);
+  },
+);
 
 test('rounds a range in pounds inward', () => {
   expect(convertRangeFromKg({ min: 30, max: 200 }, 'lb')).toEqual({ min: 66.2, max: 440.9 });

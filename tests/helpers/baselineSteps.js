@@ -26,7 +26,7 @@ export async function renderFirstTest({ profile, draft } = {}) {
   return context;
 }
 
-export function waitForStepActions() {
+function waitForStepActions() {
   return advanceTime(DOUBLE_TAP_WINDOW_MS);
 }
 

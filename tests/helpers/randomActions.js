@@ -27,7 +27,7 @@ const EXPECTED_REFUSAL = /is hidden while rest is recommended|has no change to r
 const rating = fc.integer({ min: 1, max: 5 });
 const protocolId = fc.constantFrom(...PROTOCOL_IDS);
 
-/** Every action draws what it needs from one record of random values. */
+/** Every action reads its parameters from one record of random values. */
 const actionValues = fc.record({
   protocolId,
   rpe: fc.integer({ min: 0, max: 10 }),
@@ -52,10 +52,10 @@ function advanceDays(dayCount) {
 /** Each entry is `[weight, runAction(context, values)]`. `values` include the training data. */
 const ACTIONS = {
   waitDays: [30, (context, { index }) => advanceDays(pickItem([1, 2, 3, 5], index))],
-  takeLayoff: [2, (context, { index }) => advanceDays(pickItem([15, 45], index))],
-  checkIn: [8, (context, { ratings }) => saveCheckIn(context, ratings)],
-  train: [20, (context, { protocolId, rpe }) => runSession(context, { protocolId, rpe })],
-  trainOnTarget: [
+  waitLayoffDays: [2, (context, { index }) => advanceDays(pickItem([15, 45], index))],
+  saveCheckIn: [8, (context, { ratings }) => saveCheckIn(context, ratings)],
+  runRatedSession: [20, (context, { protocolId, rpe }) => runSession(context, { protocolId, rpe })],
+  runSessionOnTarget: [
     20,
     (context, { protocolId, protocolStates, index }) => {
       const missedHangs = pickItem([0, 0, 0, 1], index);
@@ -67,7 +67,10 @@ const ACTIONS = {
     },
   ],
   skipRating: [2, (context, { protocolId }) => runSession(context, { protocolId })],
-  endEarly: [3, (context, { protocolId }) => runSession(context, { protocolId, completedSets: 1 })],
+  abandonSession: [
+    3,
+    (context, { protocolId }) => runSession(context, { protocolId, completedSets: 1 }),
+  ],
   killSession: [
     2,
     async (context, { protocolId }) => {
@@ -128,7 +131,7 @@ const ACTIONS = {
     (context, { bodyWeightKg, weightStepKg }) =>
       saveProfile(context, { bodyWeightKg, weightStepKg }),
   ],
-  retest: [
+  saveRetest: [
     1,
     (context, { maxAddedKg }) => saveBaselineTest(context, { ...SAMPLE_BASELINE, maxAddedKg }),
   ],

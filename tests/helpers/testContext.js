@@ -10,7 +10,7 @@ import { createTestSqlite } from './testSqlite';
 import { createTestTimerAdapters } from './testTimerAdapters';
 
 /** A Monday, so the 'training-day' scenario has the default week. */
-export const DEFAULT_TIMESTAMP = '2027-01-11T09:00:00.000Z';
+const DEFAULT_TIMESTAMP = '2027-01-11T09:00:00.000Z';
 
 /** Follows Jest's fake timers. Assign `timeZone` to simulate travel. */
 function createTestClock(timeZone) {

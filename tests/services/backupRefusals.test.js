@@ -50,7 +50,7 @@ test.each([
   [replaceHeader({ version: 0 }), 'Its version or date is missing or not valid.'],
   [replaceHeader({ createdOn: '11/01/2027' }), 'Its version or date is missing or not valid.'],
   [replaceHeader({ records: null }), 'Its profile records are missing.'],
-])('names the damage to the structure of file %#', (content, expectedCause) => {
+])('names the structural error of file %#', (content, expectedCause) => {
   expect(getRefusal(content).message).toContain(expectedCause);
 });
 

@@ -133,7 +133,7 @@ describe('readPersonalBests', () => {
     ]);
   });
 
-  test('credits the earliest of equal sessions', async () => {
+  test('selects the earliest of equal sessions', async () => {
     const context = await createTestContext();
     const recordId = await runMaxSession(context);
     await runMaxSession(context);

@@ -7,7 +7,13 @@ import { createTestContext, readRecords } from '../helpers/testContext';
 const ACTION_COUNT = 1000;
 const PARAMETER_FIELDS = ['loadKg', 'hangSec', 'restSec', 'reps', 'sets', 'setRestSec', 'edgeMm'];
 const COPIED_LOAD_CAUSES = ['actualLoad', 'revert', 'tweakRecovery'];
-const SESSION_ACTIONS = ['train', 'trainOnTarget', 'skipRating', 'endEarly', 'killSession'];
+const SESSION_ACTIONS = [
+  'runRatedSession',
+  'runSessionOnTarget',
+  'skipRating',
+  'abandonSession',
+  'killSession',
+];
 
 /** Returns each action with the training data before and after it, and the final records. */
 async function simulateYears(seed) {

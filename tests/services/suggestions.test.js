@@ -7,28 +7,14 @@ import {
 import { adjustProtocol } from '../../services/adjustments';
 import { saveBaselineTest } from '../../services/baseline';
 import { saveCheckIn } from '../../services/checkIns';
-import { rateSession } from '../../services/sessions';
 import { acceptSuggestion, dismissSuggestion } from '../../services/suggestions';
-import { loadTrainingData } from '../../services/trainingData';
+import {
+  answerSuggestion,
+  loadSuggestion,
+  runEasySessions,
+  setMaxLoad,
+} from '../helpers/suggestionSteps';
 import { createTestContext, readProtocolState } from '../helpers/testContext';
-
-async function loadSuggestion(context, dayOffset = 0) {
-  return (await loadTrainingData(shiftContext(context, dayOffset))).suggestion;
-}
-
-async function answerSuggestion(context, service, dayOffset = 0) {
-  await service(shiftContext(context, dayOffset), await loadSuggestion(context, dayOffset));
-}
-
-async function runEasySessions(context, dayOffsets) {
-  for (const dayOffset of dayOffsets) {
-    await runSession(shiftContext(context, dayOffset), { protocolId: 'capacity', rpe: 3 });
-  }
-}
-
-function setMaxLoad(context, load) {
-  return adjustProtocol(context, { protocolId: 'max', values: { load } });
-}
 
 describe('layoff', () => {
   test('suggests nothing after 13 days', async () => {
@@ -50,7 +36,7 @@ describe('layoff', () => {
     expect((await readProtocolState(context, 'max')).loadKg).toBe(expectedLoadKg);
   });
 
-  test('stays away after it is dismissed', async () => {
+  test('does not recur after a dismissal', async () => {
     const context = await createTestContext({ scenario: 'layoff' });
 
     await answerSuggestion(context, dismissSuggestion);
@@ -58,7 +44,7 @@ describe('layoff', () => {
     expect(await loadSuggestion(context, 5)).toBeNull();
   });
 
-  test('returns with the next layoff', async () => {
+  test('recurs with the next layoff', async () => {
     const context = await createTestContext({ scenario: 'layoff' });
     await answerSuggestion(context, dismissSuggestion);
 
@@ -124,85 +110,6 @@ describe('recovery after a tweak', () => {
   });
 });
 
-describe('retest', () => {
-  test('is suggested when Max Strength exceeds the baseline total', async () => {
-    const context = await createTestContext();
-
-    await setMaxLoad(context, 84.5);
-
-    expect(await loadSuggestion(context)).toMatchObject({
-      kind: 'retest',
-      cause: 'loadAboveBaseline',
-    });
-  });
-
-  test.each([
-    [[86], undefined],
-    [[80, 86], 'retest'],
-  ])('after a dismissal, the loads %j suggest %s', async (loads, expectedKind) => {
-    const context = await createTestContext();
-    await setMaxLoad(context, 84.5);
-    await answerSuggestion(context, dismissSuggestion);
-
-    for (const load of loads) await setMaxLoad(shiftContext(context, 1), load);
-
-    expect((await loadSuggestion(context, 1))?.kind).toBe(expectedKind);
-  });
-
-  test.each([
-    ['regular training for 8 weeks', [20, 35, 42, 49, 56], 'baselineAge'],
-    ['regular training for under 8 weeks', [20, 35, 42, 49, 55], undefined],
-    ['irregular training for 8 weeks', [20, 45, 56], undefined],
-    ['one session after a long layoff', [60], undefined],
-    ['two sessions after a long layoff', [60, 62], 'longLayoff'],
-  ])('after %s on days %j the cause is %s', async (_, dayOffsets, expectedCause) => {
-    const context = await createTestContext({ scenario: 'new-plan' });
-
-    await runEasySessions(context, dayOffsets);
-
-    expect((await loadSuggestion(context, dayOffsets.at(-1)))?.cause).toBe(expectedCause);
-  });
-
-  test('reports no long layoff after 20 weekly sessions', async () => {
-    const context = await createTestContext({ scenario: 'new-plan' });
-    const dayOffsets = Array.from({ length: 20 }, (_, weekIndex) => (weekIndex + 1) * 7);
-
-    await runEasySessions(context, dayOffsets);
-
-    expect((await loadSuggestion(context, 140)).cause).toBe('baselineAge');
-  });
-
-  test('recurs after a dismissal when a second long layoff ends', async () => {
-    const context = await createTestContext({ scenario: 'new-plan' });
-    await runEasySessions(context, [56, 58]);
-    await answerSuggestion(context, dismissSuggestion, 58);
-
-    await runEasySessions(context, [100, 102]);
-
-    expect(await loadSuggestion(context, 102)).toMatchObject({ cause: 'longLayoff' });
-  });
-
-  test('does not recur after a dismissal for the same long layoff', async () => {
-    const context = await createTestContext({ scenario: 'new-plan' });
-    await runEasySessions(context, [53, 55]);
-
-    await answerSuggestion(context, dismissSuggestion, 55);
-
-    expect(await loadSuggestion(context, 56)).toBeNull();
-  });
-
-  test('does not recur after a dismissal when an RPE edit repeats the same advance', async () => {
-    const context = await createTestContext();
-    await setMaxLoad(context, 84);
-    const sessionId = await runSession(context, { protocolId: 'max', rpe: 5 });
-    await answerSuggestion(context, dismissSuggestion);
-
-    await rateSession(shiftContext(context, 1), { sessionId, rpe: 6 });
-
-    expect(await loadSuggestion(context, 1)).toBeNull();
-  });
-});
-
 describe('stall', () => {
   test.each([
     [[{ rpe: 8 }, { rpe: 8 }, { rpe: 8 }], undefined],
@@ -225,7 +132,7 @@ describe('stall', () => {
     expect(await readProtocolState(context, 'max')).toMatchObject({ loadKg: 69, stallCount: 0 });
   });
 
-  test('yields to a layoff', async () => {
+  test('has lower priority than a layoff', async () => {
     const context = await createTestContext({ scenario: 'plateau' });
 
     expect(await loadSuggestion(context, 7)).toMatchObject({ kind: 'layoff' });

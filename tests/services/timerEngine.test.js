@@ -24,7 +24,7 @@ function startEngine(protocolState, clockOverrides) {
 }
 
 /** Makes each timeout that is due at `dueMs` fire at `getFireTimeMs(dueMs)`. */
-function distortTimeouts(getFireTimeMs) {
+function mockTimeoutFireTimes(getFireTimeMs) {
   const setExactTimeout = setTimeout;
   jest.spyOn(globalThis, 'setTimeout').mockImplementation((callback, delayMs) => {
     const currentMs = performance.now();
@@ -34,7 +34,7 @@ function distortTimeouts(getFireTimeMs) {
 
 /** Blocks the thread for the first 250 ms of every second, which delays every cue the most. */
 function blockThreadEverySecond() {
-  distortTimeouts((dueMs) => Math.max(dueMs, dueMs - (dueMs % 1000) + 250));
+  mockTimeoutFireTimes((dueMs) => Math.max(dueMs, dueMs - (dueMs % 1000) + 250));
 }
 
 describe('cues', () => {
@@ -125,7 +125,7 @@ describe('inexact timeouts', () => {
   });
 
   test('early timeouts still notify once a second', () => {
-    distortTimeouts((dueMs) => dueMs - 4);
+    mockTimeoutFireTimes((dueMs) => dueMs - 4);
     const { engine } = startEngine(ONE_SET);
     const listener = jest.fn();
     engine.subscribe(listener);
@@ -136,7 +136,7 @@ describe('inexact timeouts', () => {
   });
 });
 
-describe('the background', () => {
+describe('time in the background', () => {
   function enterBackgroundInFirstRest(clockOverrides) {
     const { engine, cues } = startEngine(buildProtocolState('max'), clockOverrides);
     jest.advanceTimersByTime(20_000);

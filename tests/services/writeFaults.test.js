@@ -1,4 +1,4 @@
-// Every service that writes belongs in WRITE_CASES, with the data that takes it down its longest path.
+// Every service that writes belongs in WRITE_CASES, with data that runs its longest code path.
 
 import {
   runSession,

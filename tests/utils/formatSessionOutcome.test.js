@@ -6,7 +6,7 @@ test.each(Object.keys(REASONS_BY_CAUSE))('cause %s has a sentence', (cause) => {
   expect(formatChangeCause({ cause })).toMatch(/^[A-Z].* .*\.$/);
 });
 
-test('an early end at the load floor does not claim a step down', () => {
+test('an early end at the load floor does not report a decrease', () => {
   const protocolState = buildProtocolState('max', { loadKg: 5 });
   const session = buildSession(protocolState, { status: 'abandoned', completedSets: 1, rpe: null });
   const change = { variable: 'load', from: 5, to: 5, reason: 'regress', cause: 'abandonedEarly' };
