@@ -1,5 +1,5 @@
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { PROTOCOL_THEMES } from '../assets/theme/protocolThemes';
 import SetupLink from '../components/protocols/SetupLink';
 import WarmUpView from '../components/timer/WarmUpView';
@@ -9,14 +9,13 @@ import Button from '../components/ui/Button';
 import IllustratedMessage from '../components/ui/IllustratedMessage';
 import Screen from '../components/ui/Screen';
 import TagList from '../components/ui/TagList';
-import { calculateSetup } from '../domain/equipment';
 import { PREPARE_SEC } from '../domain/timeline';
 import { buildWarmUpTimeline } from '../domain/warmUp';
 import { useTimer } from '../hooks/useTimer';
 import { useTrainingData } from '../hooks/useTrainingData';
 import { formatDuration } from '../utils/formatTime';
 import { formatParameterLabels, formatProtocolName } from '../utils/formatTraining';
-import { formatLoad, formatSetup } from '../utils/formatWeight';
+import { formatLoad } from '../utils/formatWeight';
 import { t } from '../utils/i18n';
 
 /** Guides a warm-up toward the session's load, then waits for a tap. It stores nothing. */
@@ -26,14 +25,7 @@ export default function WarmUpScreen({ navigation, route }) {
   const { protocolId, loadKg } = protocolState;
   const [timeline] = useState(() => buildWarmUpTimeline(loadKg));
   const timer = useTimer(timeline);
-  // Two taps can arrive before the next render, so the lock cannot be state.
-  const hasStartedSessionRef = useRef(false);
-
-  function startSession() {
-    if (hasStartedSessionRef.current) return;
-    hasStartedSessionRef.current = true;
-    navigation.replace('SessionTimer', route.params);
-  }
+  const startSession = () => navigation.replace('SessionTimer', route.params);
 
   if (!timer.hasEnded) return <WarmUpView timer={timer} profile={profile} />;
 
@@ -54,7 +46,8 @@ export default function WarmUpScreen({ navigation, route }) {
           {formatLoad(loadKg, profile)}
         </AppText>
         <SetupLink
-          sentence={formatSetup(calculateSetup(loadKg, profile), profile.units)}
+          loadKg={loadKg}
+          profile={profile}
           onPress={() => navigation.navigate('SetupGuide', { loadKg })}
         />
         <TagList labels={formatParameterLabels(protocolState)} />

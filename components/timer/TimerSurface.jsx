@@ -35,7 +35,7 @@ function createGesture({ onTap, onLongPress, onSwipeLeft, longPressProgress }) {
     .runOnJS(true)
     .maxDuration(LONG_PRESS_MS)
     .maxDistance(MAX_PRESS_DISTANCE)
-    .onStart(() => onTap());
+    .onStart(() => onTap?.());
   return Gesture.Race(swipeGesture, Gesture.Exclusive(longPressGesture, tapGesture));
 }
 
@@ -60,19 +60,17 @@ export default function TimerSurface({ color, labels, onTap, onLongPress, onSwip
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        onMagicTap={onTap}
-        style={[styles.surface, { backgroundColor: palette[color] }]}
-      >
+      <View collapsable={false} style={[styles.surface, { backgroundColor: palette[color] }]}>
         <View
           accessible
           role="button"
           aria-label={labels.tap}
           accessibilityActions={accessibilityActions}
           onAccessibilityAction={({ nativeEvent }) =>
-            handlersByActionName[nativeEvent.actionName]()
+            handlersByActionName[nativeEvent.actionName]?.()
           }
+          // VoiceOver's double tap sends this event instead of the 'activate' action.
+          onAccessibilityTap={onTap}
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.content}>{children}</View>

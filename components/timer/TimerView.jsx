@@ -29,6 +29,12 @@ function selectAppearance({ status, isPaused, phase }, phaseTitle) {
   return { colors: COLORS_BY_PHASE[phase], title: phaseTitle };
 }
 
+function formatGestureHints(tapAction, longPressAction) {
+  const tap = t(`timer.tap.${tapAction}.hint`);
+  if (tapAction === 'stop') return tap;
+  return t('timer.hints', { tap, longPress: t(`timer.longPress.${longPressAction}.hint`) });
+}
+
 /**
  * The full-screen timer. `timer` is the result of `useTimer`. From top to bottom its optional texts
  * are `leftLabel` and `rightLabel`, `title` (by default the phase's name), `headline` and `caption`.
@@ -51,6 +57,8 @@ export default function TimerView({
   const { status, isPaused, phase, segmentIndex, actions } = timer;
   const { colors, title: currentTitle } = selectAppearance(timer, title);
   const currentTapAction = isPaused ? 'resume' : tapAction;
+  // The second tap of a double tap on Start lands here, so taps count from the first tick on.
+  const isTapIgnored = status === 'running' && timer.elapsedMs === 0;
 
   const announcePhase = useEffectEvent(() => {
     const timeLeft = t('timer.secondsLeft', { count: timer.remainingSec });
@@ -75,7 +83,7 @@ export default function TimerView({
       <TimerSurface
         color={colors.background}
         labels={gestureLabels}
-        onTap={actions[currentTapAction]}
+        onTap={isTapIgnored ? undefined : actions[currentTapAction]}
         onLongPress={actions.stop}
         onSwipeLeft={actions.skipSegment}
       >
@@ -111,10 +119,7 @@ export default function TimerView({
             </AppText>
           </View>
           <AppText variant="captionBold" color={colors.text} align="center">
-            {t('timer.hints', {
-              tap: t(`timer.tap.${currentTapAction}.hint`),
-              longPress: t(`timer.longPress.${longPressAction}.hint`),
-            })}
+            {formatGestureHints(currentTapAction, longPressAction)}
           </AppText>
         </View>
       </TimerSurface>

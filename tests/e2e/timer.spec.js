@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { enlargePageText } from './largeText';
-import { openPreview } from './preview';
+import { locateControl, openPreview } from './preview';
 import {
   holdTimer,
   longPressTimer,
@@ -66,6 +66,16 @@ test.describe('timer gestures', () => {
 
     await expect(page.getByRole('timer')).toHaveText('9');
   });
+});
+
+test('a double tap on Start leaves the timer running', async ({ page }) => {
+  await openPreview(page, { scenario: 'training-day' });
+  await startTimerOnStoppedClock(page, 'Start');
+
+  await tapTimer(page);
+  await runTimerFor(page, 12);
+
+  await expect(locateControl(page, 'heading', 'Hang')).toBeVisible();
 });
 
 test.describe('320 pt wide at font scale 2', () => {

@@ -44,7 +44,7 @@ describe('the display', () => {
   });
 
   test('keeps the set-up sentence when Prepare is paused', async () => {
-    await renderRunningSession({ scenario: 'power-day' });
+    await renderRunningSession({ scenario: 'power-day', elapsedSec: 2 });
 
     await tapTimer();
 
@@ -72,6 +72,14 @@ describe('the display', () => {
 });
 
 describe('gestures', () => {
+  test('the second tap of a double tap on Start does not pause', async () => {
+    await renderRunningSession({ elapsedSec: 0.5 });
+
+    await tapTimer();
+
+    expectTimerToShow('Prepare', '10');
+  });
+
   test('a second tap resumes a hang after a 5 s Prepare', async () => {
     await renderRunningSession({ elapsedSec: 14 });
     await tapTimer();
@@ -104,6 +112,14 @@ describe('a screen reader', () => {
     await renderRunningSession({ elapsedSec: 30 });
 
     await performAccessibilityAction('activate');
+
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+  });
+
+  test('can pause with the double tap of VoiceOver', async () => {
+    await renderRunningSession({ elapsedSec: 30 });
+
+    fireEvent(screen.getByRole('button', { name: 'Pause' }), 'accessibilityTap');
 
     expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
   });
