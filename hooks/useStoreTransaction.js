@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { getStoreErrorCode } from '../services/entitlement';
 import { useEntitlement } from './useEntitlement';
+import { useExclusiveTask } from './useExclusiveTask';
 import { useServiceContext } from './useServiceContext';
 
 /**
@@ -10,14 +11,11 @@ import { useServiceContext } from './useServiceContext';
 export function useStoreTransaction() {
   const { entitlements } = useServiceContext();
   const { applyEntitlement } = useEntitlement();
+  const { runTask } = useExclusiveTask();
   const [pendingType, setPendingType] = useState(null);
   const [failure, setFailure] = useState(null);
-  // A second tap can arrive before `pendingType` has rendered.
-  const isLockedRef = useRef(false);
 
   async function runTransaction(type, requestEntitlement) {
-    if (isLockedRef.current) return;
-    isLockedRef.current = true;
     setPendingType(type);
     setFailure(null);
     try {
@@ -27,7 +25,6 @@ export function useStoreTransaction() {
     } catch (error) {
       setFailure({ type, code: getStoreErrorCode(error) });
     }
-    isLockedRef.current = false;
     setPendingType(null);
   }
 
@@ -35,7 +32,7 @@ export function useStoreTransaction() {
     pendingType,
     failure,
     purchaseProduct: (productId) =>
-      runTransaction('purchase', () => entitlements.purchase(productId)),
-    restorePurchases: () => runTransaction('restore', () => entitlements.restore()),
+      runTask(() => runTransaction('purchase', () => entitlements.purchase(productId))),
+    restorePurchases: () => runTask(() => runTransaction('restore', () => entitlements.restore())),
   };
 }

@@ -1,6 +1,7 @@
 import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import LegalLinks from '../components/paywall/LegalLinks';
 import BodyWeightCard from '../components/profile/BodyWeightCard';
 import EdgesCard from '../components/profile/EdgesCard';
 import AppText from '../components/ui/AppText';
@@ -37,6 +38,7 @@ export default function OnboardingScreen({ navigation }) {
   const fields = { ...(profile ?? createInitialFields(changes.units)), ...changes };
   const { scrollRef, registerField, validateFields } = useProfileValidation(fields);
 
+  // A stored profile means that the app closed during the test, so the test resumes.
   const [hadProfileAtMount] = useState(profile !== null);
   useEffect(() => {
     if (hadProfileAtMount) navigation.navigate('BaselineTest');
@@ -80,7 +82,7 @@ export default function OnboardingScreen({ navigation }) {
       footer={footer}
       scrollRef={scrollRef}
     >
-      <Row style={styles.restore}>
+      <Row style={styles.links}>
         <AppText color="textSecondary">{t('onboarding.newPhone')}</AppText>
         <Button
           label={t('onboarding.restore')}
@@ -126,12 +128,15 @@ export default function OnboardingScreen({ navigation }) {
           />
         </Card>
       </View>
+      <Row style={styles.links}>
+        <LegalLinks onNavigate={navigation.navigate} />
+      </Row>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   units: { width: 120 },
-  restore: { flexWrap: 'wrap', justifyContent: 'center', gap: 0, marginVertical: -10 },
+  links: { flexWrap: 'wrap', justifyContent: 'center', gap: 0, marginVertical: -10 },
   restoreButton: { paddingHorizontal: 6 },
 });

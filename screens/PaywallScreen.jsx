@@ -25,7 +25,6 @@ export default function PaywallScreen({ navigation }) {
   const [selectedProductId, setSelectedProductId] = useState(PRODUCT_IDS.yearly);
 
   const status = getPaywallStatus({ entitlement, checkStatus, offersStatus });
-  const hasEnded = hasSubscriptionEnded({ entitlement, hasTrainingData });
   const selectedOffer = offers.find((offer) => offer.productId === selectedProductId) ?? offers[0];
 
   function retryStoreRequests() {
@@ -35,10 +34,9 @@ export default function PaywallScreen({ navigation }) {
 
   const hero = (
     <PaywallHero
-      title={hasEnded ? t('paywall.hero.expiredTitle') : t('paywall.hero.title')}
-      benefits={t(hasTrainingData ? 'paywall.hero.returningBenefits' : 'paywall.hero.benefits', {
-        returnObjects: true,
-      })}
+      isExpired={hasSubscriptionEnded({ entitlement, hasTrainingData })}
+      hasTrainingData={hasTrainingData}
+      hasNotice={failure !== null}
     />
   );
 

@@ -13,13 +13,25 @@ const COMPACT_WINDOW_HEIGHT = 700;
 const DRAWING_ASPECT_RATIO = 1.5;
 const DRAWING_WIDTH = { min: 96, max: 250, corner: 72 };
 
-/** The Paywall's headline and benefits. The drawing takes only the height that the offers leave. */
-export default function PaywallHero({ title, benefits }) {
+/** In a compact window, the Delete link takes the height of all but the first benefit. */
+function listBenefits({ hasTrainingData, isCompact }) {
+  if (!hasTrainingData) return t('paywall.hero.benefits', { returnObjects: true });
+  const benefits = t('paywall.hero.returningBenefits', { returnObjects: true });
+  return isCompact ? benefits.slice(0, 1) : benefits;
+}
+
+/**
+ * The Paywall's headline and benefits. The drawing takes only the height that the offers leave. With
+ * `hasNotice`, a compact window shows only the app name, so that the billing terms stay in view.
+ */
+export default function PaywallHero({ isExpired, hasTrainingData, hasNotice }) {
   const styles = useStyles();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const [freeHeight, setFreeHeight] = useState(0);
   const drawingWidth = Math.min(freeHeight * DRAWING_ASPECT_RATIO, DRAWING_WIDTH.max);
   const hasLargeDrawing = drawingWidth >= DRAWING_WIDTH.min;
+  const isCollapsed = isCompact && hasNotice;
+  const benefits = isCollapsed ? [] : listBenefits({ hasTrainingData, isCompact });
 
   return (
     <View style={[styles.hero, isCompact && styles.compactHero]}>
@@ -36,12 +48,14 @@ export default function PaywallHero({ title, benefits }) {
           <AppText variant="overline" color="action">
             {t('common.appName')}
           </AppText>
-          <AppText variant={isCompact ? 'title' : 'display'} color="onBand" role="heading">
-            {title}
-          </AppText>
+          {!isCollapsed && (
+            <AppText variant={isCompact ? 'title' : 'display'} color="onBand" role="heading">
+              {isExpired ? t('paywall.hero.expiredTitle') : t('paywall.hero.title')}
+            </AppText>
+          )}
         </View>
         {/* The fixed width keeps the title's line breaks, and so `freeHeight`, stable. */}
-        {isCompact && (
+        {isCompact && !isCollapsed && (
           <View style={styles.cornerDrawing}>
             {!hasLargeDrawing && <LineArt drawing="hangboard" width={DRAWING_WIDTH.corner} />}
           </View>

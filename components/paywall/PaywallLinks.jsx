@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../assets/theme/tokens';
 import { t } from '../../utils/i18n';
 import Button from '../ui/Button';
+import LegalLinks from './LegalLinks';
 
 /** Restore, Terms and Privacy, and Delete all data where there is training data to delete. */
 export default function PaywallLinks({ pendingType, hasTrainingData, onRestore, onNavigate }) {
@@ -15,15 +16,7 @@ export default function PaywallLinks({ pendingType, hasTrainingData, onRestore, 
         onPress={onRestore}
         style={styles.link}
       />
-      {['terms', 'privacy'].map((documentId) => (
-        <Button
-          key={documentId}
-          label={t(`legal.${documentId}.name`)}
-          variant="text"
-          onPress={() => onNavigate('Legal', { documentId })}
-          style={styles.link}
-        />
-      ))}
+      <LegalLinks linkStyle={styles.link} onNavigate={onNavigate} />
       {hasTrainingData && (
         <Button
           label={t('settings.deleteData')}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatOfferPrice, getStoreName } from '../../utils/formatStore';
 import { t } from '../../utils/i18n';
 import AppText from '../ui/AppText';
@@ -20,7 +20,7 @@ export default function PurchaseAction({ offer, isBusy, isDisabled, onPurchase }
         isDisabled={isDisabled}
         onPress={onPurchase}
       />
-      <View accessible>
+      <View accessible style={styles.terms}>
         <AppText variant="bodyBold" align="center">
           {summary}
         </AppText>
@@ -31,3 +31,5 @@ export default function PurchaseAction({ offer, isBusy, isDisabled, onPurchase }
     </>
   );
 }
+
+const styles = StyleSheet.create({ terms: { alignSelf: 'center', width: '100%', maxWidth: 304 } });

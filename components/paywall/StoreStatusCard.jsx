@@ -35,7 +35,9 @@ export default function StoreStatusCard({ status }) {
   return (
     <Card style={styles.card}>
       {isLoading ? (
-        <ActivityIndicator aria-label={t('common.loading')} size="large" color={palette.accent} />
+        <View accessible role="progressbar" aria-label={t('common.loading')}>
+          <ActivityIndicator aria-hidden size="large" color={palette.accent} />
+        </View>
       ) : (
         <IconBadge icon={ICONS[status]} tone="warning" />
       )}

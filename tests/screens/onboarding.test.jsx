@@ -100,6 +100,14 @@ test('155 lb is still 155 lb after switching units ten times and saving', async 
   expect(screen.getByLabelText('Body weight')).toHaveDisplayValue('155.0');
 });
 
+test.each(['Terms', 'Privacy'])('links to %s', async (documentName) => {
+  await renderOnboarding();
+
+  await pressButton(documentName);
+
+  expect(screen.getByRole('heading', { name: documentName })).toBeOnTheScreen();
+});
+
 test('a launch with a stored profile opens the test', async () => {
   await renderApp({ scenario: 'profile-only' });
 

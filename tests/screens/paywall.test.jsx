@@ -26,10 +26,15 @@ async function renderWithFirstOffers(getOffers) {
 const rejectAsUnreachable = () => Promise.reject(new StoreError('unreachable'));
 
 describe('offers', () => {
-  test('lists both plans and preselects the yearly trial', async () => {
+  test('preselects the yearly trial', async () => {
     await renderFreshInstall();
 
     expect(screen.getByRole('radio', { name: 'Yearly, $39.99 a year, 3 days free' })).toBeChecked();
+  });
+
+  test('lists the monthly plan unselected', async () => {
+    await renderFreshInstall();
+
     expect(screen.getByRole('radio', { name: 'Monthly, $5.99 a month' })).not.toBeChecked();
   });
 

@@ -65,7 +65,7 @@ describe('purchase', () => {
   test.each([
     ['cancelled', 'Purchase cancelled'],
     ['refused', 'That did not go through'],
-    ['pending', 'Your payment is waiting for approval'],
+    ['pending', 'Payment needs approval'],
     ['unreachable', 'The store could not be reached'],
   ])('stays on the Paywall and explains a %s result', async (rejectionCode, expectedText) => {
     await renderFreshInstall({ rejectionCode });
@@ -167,7 +167,7 @@ describe('restore', () => {
     [{ state: 'offline' }, 'The store could not be reached'],
     [{ rejectionCode: 'cancelled' }, 'Restore cancelled'],
     [{ rejectionCode: 'refused' }, 'Restore did not finish'],
-    [{ rejectionCode: 'pending' }, 'Your payment is still waiting'],
+    [{ rejectionCode: 'pending' }, 'Payment not approved yet'],
   ])('with store settings %j shows "%s"', async (storeSettings, expectedText) => {
     await renderFreshInstall(storeSettings);
 

@@ -45,13 +45,31 @@ export default [
     name: 'paywall-pending',
     options: { ...FRESH_INSTALL, storeRejection: 'pending' },
     prepareState: startTrial,
-    expectedText: 'Your payment is waiting for approval',
+    expectedText: 'Payment needs approval',
   },
   {
     name: 'paywall-nothing-to-restore',
     options: FRESH_INSTALL,
     prepareState: (page) => pressButton(page, 'Restore'),
     expectedText: 'Nothing to restore',
+  },
+  {
+    name: 'paywall-restoring',
+    options: { ...FRESH_INSTALL, storeDelayMs: 600_000 },
+    prepareState: (page) => pressButton(page, 'Restore'),
+    expectedText: 'Start 3-day free trial',
+  },
+  {
+    name: 'paywall-restore-offline',
+    options: { ...FRESH_INSTALL, entitlement: 'offline' },
+    prepareState: (page) => pressButton(page, 'Restore'),
+    expectedText: 'The store could not be reached',
+  },
+  {
+    name: 'paywall-unreachable',
+    options: { ...FRESH_INSTALL, storeRejection: 'unreachable' },
+    prepareState: startTrial,
+    expectedText: 'If you already paid',
   },
   { name: 'paywall-expired', options: EXPIRED, expectedText: 'starting today' },
   {
