@@ -8,9 +8,12 @@ export function classifyCheckIn({ readiness, soreness }) {
   return soreness >= HIGH_SORENESS_THRESHOLD ? 'sore' : 'ready';
 }
 
-/** Returns the planned `{ date, protocolId }` sessions that are still to be done, soonest first. */
-export function listPendingSessions({ schedule, currentDate, completedDates }) {
-  const isPending = ({ date }) => !completedDates.includes(date);
+/**
+ * Returns the planned `{ date, protocolId }` sessions that are still to be done, soonest first. The
+ * baseline test of `testDate` replaces that day's session.
+ */
+export function listPendingSessions({ schedule, currentDate, completedDates, testDate }) {
+  const isPending = ({ date }) => date !== testDate && !completedDates.includes(date);
   return listUpcomingSessions(schedule, currentDate).filter(isPending);
 }
 

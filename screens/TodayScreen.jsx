@@ -4,6 +4,7 @@ import MoveSessionSheet from '../components/schedule/MoveSessionSheet';
 import CheckInCard from '../components/today/CheckInCard';
 import CurrentPrompt from '../components/today/CurrentPrompt';
 import DoneCard from '../components/today/DoneCard';
+import { formatStartCaption } from '../components/today/formatStartCaption';
 import NavigationTiles from '../components/today/NavigationTiles';
 import OverrideOptions from '../components/today/OverrideOptions';
 import PinningScrollView from '../components/today/PinningScrollView';
@@ -21,7 +22,7 @@ import { usePromptActions } from '../hooks/usePromptActions';
 import { useSessionMove } from '../hooks/useSessionMove';
 import { useSessionStart } from '../hooks/useSessionStart';
 import { useTrainingData } from '../hooks/useTrainingData';
-import { formatSessionCaption, formatVisibleProtocolName } from '../utils/formatDailyPlan';
+import { formatVisibleProtocolName } from '../utils/formatDailyPlan';
 import { formatDate } from '../utils/formatTime';
 import { t } from '../utils/i18n';
 
@@ -30,7 +31,7 @@ export default function TodayScreen({ navigation }) {
   const { navigate } = navigation;
   const trainingData = useTrainingData();
   const { currentDate, dailyPlan, restRecommendation, unratedSession } = trainingData;
-  const { protocolStates, profile, trainingStreak, checkInStreak } = trainingData;
+  const { trainingStreak, checkInStreak } = trainingData;
   const sessionStart = useSessionStart();
   const sessionMove = useSessionMove();
   const promptActions = usePromptActions(sessionStart);
@@ -89,7 +90,7 @@ export default function TodayScreen({ navigation }) {
     <Screen title={t('today.title')} detail={formatDate(currentDate)} isScrollable={false}>
       <PinningScrollView
         renderActions={renderMainActions}
-        caption={proposal && formatSessionCaption(protocolStates[proposal.protocolId], profile)}
+        caption={proposal && formatStartCaption(proposal, trainingData)}
       >
         {(actionSlot) => (
           <>

@@ -32,6 +32,7 @@ async function readWeek(connection, { currentDate, baseline }) {
       schedule: trainingLog.schedule,
       currentDate,
       completedDates: completedSessions.map((session) => session.localDate),
+      testDate: baseline.localDate,
       lastHardDate: hardSessionDates.reduce(getLaterDate, baseline.localDate),
     },
     weekDays: weekDates.map((date) => ({

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { calculateAddedLoad } from '../../domain/loads';
+import { calculateSetup } from '../../domain/equipment';
 import { convertFromKg } from '../../domain/units';
 import { formatLoad, formatSigned, formatTotalLoad } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import AppText from '../ui/AppText';
 
-/** The weight to add or remove in large digits, over the total `loadKg`. For use on a Band. */
+/** The loadable weight to add or remove in large digits, over the total `loadKg`, on a Band. */
 export default function LoadFigure({ loadKg, profile }) {
-  const { bodyWeightKg, units } = profile;
-  const addedWeight = convertFromKg(calculateAddedLoad(loadKg, bodyWeightKg), units);
+  const { units } = profile;
+  const addedWeight = convertFromKg(calculateSetup(loadKg, profile).addedKg, units);
   const direction = addedWeight < 0 ? 'assisted' : 'added';
 
   return (

@@ -2,13 +2,11 @@ import { faRightLeft } from '@fortawesome/free-solid-svg-icons/faRightLeft';
 import { StyleSheet } from 'react-native';
 import { PROTOCOL_THEMES } from '../../assets/theme/protocolThemes';
 import { SPACING } from '../../assets/theme/tokens';
-import { calculateSetup } from '../../domain/equipment';
 import { isHardProtocol } from '../../domain/schedule';
 import { isWithinHardRecovery } from '../../domain/sessionStart';
 import { buildTimeline, calculateDurationSec } from '../../domain/timeline';
 import { formatDate, formatDuration } from '../../utils/formatTime';
 import { formatParameterLabels, formatProtocolName } from '../../utils/formatTraining';
-import { formatSetup } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import { useIsNarrowScreen } from '../../utils/theme';
 import SetupLink from '../protocols/SetupLink';
@@ -29,9 +27,9 @@ function formatOverline({ proposal, protocolState, currentDate }) {
   return t('today.session.upcoming', { duration, date: formatDate(proposal.plannedDate) });
 }
 
-function formatDayOffAdvice({ protocolId, isSubstitute }, { baseline, calendar, currentDate }) {
+function formatDayOffAdvice({ protocolId, isSubstitute }, calendar) {
   if (isSubstitute) return t('today.session.soreDayOff');
-  if (baseline.localDate === currentDate) return t('today.session.tested');
+  if (calendar.testDate === calendar.currentDate) return t('today.session.tested');
   const needsRecovery = isHardProtocol(protocolId) && isWithinHardRecovery(calendar);
   return t(needsRecovery ? 'today.session.recovering' : 'today.session.dayOff');
 }
@@ -53,7 +51,7 @@ export default function SessionCard({
   onOpenSetupGuide,
   children,
 }) {
-  const { protocolStates, profile, currentDate, dailyPlan } = trainingData;
+  const { protocolStates, profile, currentDate, dailyPlan, calendar } = trainingData;
   const protocolState = protocolStates[proposal.protocolId];
   const { protocolId, loadKg } = protocolState;
   const drawingWidth = useIsNarrowScreen() ? DRAWING_WIDTH.narrow : DRAWING_WIDTH.regular;
@@ -69,14 +67,11 @@ export default function SessionCard({
         <LoadFigure loadKg={loadKg} profile={profile} />
         <LineArt drawing={PROTOCOL_THEMES[protocolId].drawing} width={drawingWidth} />
       </Row>
-      <SetupLink
-        sentence={formatSetup(calculateSetup(loadKg, profile), profile.units)}
-        onPress={() => onOpenSetupGuide(loadKg)}
-      />
+      <SetupLink loadKg={loadKg} profile={profile} onPress={() => onOpenSetupGuide(loadKg)} />
       <TagList labels={formatParameterLabels(protocolState)} />
       {dailyPlan.status === 'dayOff' && (
         <AppText variant="caption" color="onHeaderMuted">
-          {formatDayOffAdvice(proposal, trainingData)}
+          {formatDayOffAdvice(proposal, calendar)}
         </AppText>
       )}
       {children}

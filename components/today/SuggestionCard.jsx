@@ -3,12 +3,14 @@ import { faArrowTrendUp } from '@fortawesome/free-solid-svg-icons/faArrowTrendUp
 import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
 import { StyleSheet, View } from 'react-native';
 import { calculateTotalLoad } from '../../domain/loads';
+import { isWithinHardRecovery } from '../../domain/sessionStart';
 import { SESSIONS_BEFORE_RETEST, STALL_THRESHOLD } from '../../domain/suggestions';
 import { formatVisibleProtocolName } from '../../utils/formatDailyPlan';
 import { formatProtocolName } from '../../utils/formatTraining';
 import { formatTotalLoad } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import VariableChangeRow from '../protocols/VariableChangeRow';
+import AppText from '../ui/AppText';
 import PromptCard from '../ui/PromptCard';
 import ValueRow from '../ui/ValueRow';
 
@@ -82,6 +84,11 @@ export default function SuggestionCard({ trainingData, onAccept, onDismiss }) {
           </>
         )}
       </View>
+      {kind === 'retest' && isWithinHardRecovery(trainingData.calendar) && (
+        <AppText variant="captionBold" color="warning">
+          {t('suggestion.retest.recovering')}
+        </AppText>
+      )}
     </PromptCard>
   );
 }

@@ -6,9 +6,8 @@ import { t } from '../../utils/i18n';
 import Touchable from '../ui/Touchable';
 import DayMarker from './DayMarker';
 
-/** Extends the statuses of `evaluateTrainingDay` with 'tested' and 'paused'. */
-function getMarkerStatus({ date, status, plannedProtocolId }, { testDate, restRecommendation }) {
-  if (status === 'unscheduled' && date === testDate) return 'tested';
+/** Extends the statuses of `evaluateTrainingDay` with 'paused'. */
+function getMarkerStatus({ status, plannedProtocolId }, restRecommendation) {
   const isHidden = isProtocolHidden(plannedProtocolId, restRecommendation);
   return status === 'planned' && isHidden ? 'paused' : status;
 }
@@ -22,10 +21,10 @@ function describeDay({ date, status, protocolId }, restRecommendation) {
 
 /** Monday to Sunday as one button, because seven targets would each be too narrow. */
 export default function WeekStrip({ trainingData, onPress }) {
-  const { weekDays, currentDate, baseline, restRecommendation } = trainingData;
+  const { weekDays, currentDate, restRecommendation } = trainingData;
   const days = weekDays.map((day) => ({
     date: day.date,
-    status: getMarkerStatus(day, { testDate: baseline.localDate, restRecommendation }),
+    status: getMarkerStatus(day, restRecommendation),
     protocolId: day.completedSession?.protocolId ?? day.plannedProtocolId,
   }));
   const descriptions = days.map((day) => describeDay(day, restRecommendation));
@@ -45,5 +44,5 @@ export default function WeekStrip({ trainingData, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', justifyContent: 'space-between', marginVertical: -3 },
+  strip: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -35,3 +35,11 @@ test('Start returns to its card when a dismissed suggestion makes room', async (
     (await buttonBelowCard.boundingBox()).y,
   );
 });
+
+test('a pinned Start on a day off names the day of its session', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openPreview(page, { scenario: 'day-off' });
+
+  await expect(page.getByText('Next: Power Endurance tomorrow')).toBeInViewport();
+});

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { createSamplePlan, logSampleTweak, runSession } from '../../dev/scenarios/actions';
+import {
+  createSamplePlan,
+  logSampleTweak,
+  runSession,
+  SAMPLE_BASELINE,
+} from '../../dev/scenarios/actions';
 import { adjustProtocol } from '../../services/adjustments';
+import { saveBaselineTest } from '../../services/baseline';
 import { saveProfile } from '../../services/profile';
 import { launchApp, pressButton, renderApp } from '../helpers/renderApp';
 import { createTestContext } from '../helpers/testContext';
@@ -39,6 +45,15 @@ describe('a training day', () => {
     expect(screen.queryByText(/kg/)).toBeNull();
   });
 
+  test('shows the loadable weight in large digits, as the set-up sentence does', async () => {
+    const context = await createTestContext();
+    await saveProfile(context, { weightStepKg: 2.5 });
+
+    await launchApp(context);
+
+    expect(screen.getByText('−2.5')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Hang 3 kg on the pulley.', 'Set-up guide'],
     ['Log a tweak', 'New tweak'],
@@ -73,6 +88,15 @@ test.each([
   await resumeOnDate(context, localDate);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a retest replaces today's planned session", async () => {
+  const context = await createTestContext();
+  await saveBaselineTest(context, SAMPLE_BASELINE);
+
+  await launchApp(context);
+
+  expect(screen.getByText('Next · Wed 13 Jan · 9 min')).toBeOnTheScreen();
 });
 
 describe('a finished day', () => {

@@ -42,7 +42,9 @@ describe('a suggestion gives its reason and its numbers', () => {
   test('after 42 days off', async () => {
     await launchWithSessions({ ageDays: 42 });
 
-    expect(screen.getByText(/20% less on every load, and retest after 2/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/20% below the loads you had then, and retest after 2/),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Max Strength: from 67.0 kg to 53.5 kg')).toBeOnTheScreen();
   });
 
@@ -79,9 +81,18 @@ describe('a suggestion gives its reason and its numbers', () => {
   });
 });
 
+test('a retest suggestion after a hard session advises fresh fingers', async () => {
+  const context = await createTestContext({ scenario: 'done-today' });
+  await adjustProtocol(context, { protocolId: 'max', values: { load: 85 } });
+
+  await launchApp(context);
+
+  expect(screen.getByText(/Test on a day when they are fresh/)).toBeOnTheScreen();
+});
+
 describe('answering a suggestion', () => {
   test.each([
-    ['layoff', 'Take 10% off', '60.5 kg total'],
+    ['layoff', 'Lower my loads', '60.5 kg total'],
     ['resolved-tweak', 'Go up one step', '62.5 kg total'],
     ['plateau', 'Go up one step', '69.0 kg total'],
   ])('in %s, "%s" changes the session to %s', async (scenario, buttonName, expectedText) => {
@@ -96,7 +107,7 @@ describe('answering a suggestion', () => {
   test('a double tap applies it once', async () => {
     const context = await renderApp({ scenario: 'layoff' });
 
-    await doublePressButton('Take 10% off');
+    await doublePressButton('Lower my loads');
 
     expect((await readRecords(context)).ProgressionChange).toHaveLength(3);
   });
