@@ -1,4 +1,4 @@
-import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useState } from 'react';
 import BaselineStats from '../components/baseline/BaselineStats';
 import BaselineValuesCard from '../components/baseline/BaselineValuesCard';
@@ -74,7 +74,7 @@ export default function BaselineDetailScreen({ navigation, route }) {
         <Button
           label={t('baselineDetail.delete')}
           variant="dangerText"
-          icon={faTrashCan}
+          icon={faTrash}
           onPress={() => setIsConfirming(true)}
         />
       )}

@@ -21,7 +21,7 @@ export default function SetupGuideScreen({ navigation, route }) {
   const { loadKg, profile = trainingData.profile } = route.params ?? {};
   const { units } = profile;
   const setup = loadKg === undefined ? null : calculateSetup(loadKg, profile);
-  const ownMethod = setup?.method ?? profile.assistMethod;
+  const selectedMethod = setup?.method ?? profile.assistMethod;
 
   return (
     <Screen title={t('setupGuide.title')} onBack={navigation.goBack}>
@@ -43,12 +43,12 @@ export default function SetupGuideScreen({ navigation, route }) {
           )}
         </Band>
       )}
-      {RIG_TOPICS.includes(ownMethod) && <SetupGuideCard topic={ownMethod} />}
+      {RIG_TOPICS.includes(selectedMethod) && <SetupGuideCard topic={selectedMethod} />}
       <SetupGuideCard topic="halfCrimp" />
       <AppText variant="overline" color="textSecondary" role="heading">
         {t('setupGuide.otherSetups')}
       </AppText>
-      {RIG_TOPICS.filter((topic) => topic !== ownMethod).map((topic) => (
+      {RIG_TOPICS.filter((topic) => topic !== selectedMethod).map((topic) => (
         <SetupGuideCard key={topic} topic={topic} />
       ))}
       <Button label={t('common.done')} variant="secondary" onPress={navigation.goBack} />

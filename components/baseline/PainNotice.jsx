@@ -2,7 +2,7 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 import { t } from '../../utils/i18n';
 import Notice from '../ui/Notice';
 
-/** The reminder to stop on sharp pain. With `onStop` it is a button. */
+/** The reminder to stop on sharp pain. Pressing it calls `onStop`. */
 export default function PainNotice({ onStop }) {
   return (
     <Notice

@@ -42,7 +42,7 @@ export default function HangSetupScreen({
         units={profile.units}
         onEditLast={() => test.editDraft(reopenLastAttempt(draft))}
       />
-      <PainNotice />
+      <PainNotice onStop={test.exit.requestLeave} />
     </StepScreen>
   );
 }

@@ -13,12 +13,15 @@ export default function NoResultStep({ test }) {
   const restartedDraft = restartAttempts(draft, profile);
   const actions = [
     {
-      label: t('baselineTest.noResult.stop'),
+      label: t('baselineTest.noResult.retry'),
       variant: 'secondary',
+      onPress: () => test.saveDraft(restartedDraft),
+    },
+    {
+      label: t('baselineTest.noResult.stop'),
       isBusy: exit.isDiscarding,
       onPress: exit.discardTest,
     },
-    { label: t('baselineTest.noResult.retry'), onPress: () => test.saveDraft(restartedDraft) },
   ];
 
   return (

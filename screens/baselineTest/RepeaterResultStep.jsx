@@ -1,4 +1,5 @@
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import PainNotice from '../../components/baseline/PainNotice';
 import RepeaterBand from '../../components/baseline/RepeaterBand';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
@@ -29,9 +30,10 @@ export default function RepeaterResultStep({ test }) {
           onChange={(repeaterReps) => test.editDraft({ repeaterReps })}
         />
       </Card>
+      <PainNotice onStop={test.exit.requestLeave} />
       <Button
         label={t('baselineTest.repeaterResult.redo')}
-        variant="text"
+        variant="secondary"
         icon={faRotateLeft}
         onPress={() => test.openStep('repeaterSetup')}
       />

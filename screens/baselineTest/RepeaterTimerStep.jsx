@@ -11,9 +11,8 @@ const TIMELINE = buildTimeline(REPEATER_TIMING);
 export default function RepeaterTimerStep({ test }) {
   const { draft, profile } = test;
   const timer = useTimer(TIMELINE, {
-    onEnd({ hasBegunHang, completedHangCount }) {
-      if (hasBegunHang)
-        test.finishHang({ step: 'repeaterResult', repeaterReps: completedHangCount });
+    onEnd({ hasBegunHang, completedHangCount: repeaterReps }) {
+      if (hasBegunHang) test.finishHang({ step: 'repeaterResult', repeaterReps });
       else test.openStep('repeaterSetup');
     },
   });

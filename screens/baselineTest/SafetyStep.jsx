@@ -25,6 +25,7 @@ export default function SafetyStep({ test }) {
       <Band
         overline={t('baselineTest.safety.overline')}
         title={t('baselineTest.safety.title')}
+        titleVariant="title"
         drawing="hangboard"
       >
         <AppText color="onBand">

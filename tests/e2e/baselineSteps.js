@@ -46,7 +46,7 @@ export async function openRepeater(page, addedWeight = '14') {
 }
 
 export async function runRepeater(page) {
-  await pressButton(page, 'Skip the rest');
+  await pressButton(page, 'Skip rest');
   await pressButton(page, 'Start the repeater');
   await runTimerFor(page, REPEATER_DURATION_SEC);
 }

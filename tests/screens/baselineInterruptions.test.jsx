@@ -78,6 +78,14 @@ test('a rest has 2:20 left after 40 s in the background', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('2:20');
 });
 
+test('the pain notice offers to leave the test during a rest', async () => {
+  await renderRestAfterAttempt();
+
+  await pressButton(/^Sharp pain or a pop/);
+
+  expect(screen.getByRole('heading', { name: 'Leave the test?' })).toBeOnTheScreen();
+});
+
 describe('Android Back', () => {
   test('returns to the previous question', async () => {
     await renderFirstTest();
@@ -163,7 +171,7 @@ describe('an expiry', () => {
     const context = await renderRestAfterAttempt();
 
     await expireSubscription(context);
-    await pressStepAction('Skip the rest');
+    await pressStepAction('Skip rest');
 
     expect(screen.getByRole('heading', { name: 'Set your load' })).toBeOnTheScreen();
   });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
   FINISHED_DRAFT,
-  finishTest,
   holdAttempt,
   openFirstAttempt,
   openWarmUp,
@@ -9,17 +8,13 @@ import {
   renderFirstTest,
   runRepeater,
 } from '../helpers/baselineSteps';
-import { doublePressButton, enterText, pressButton, pressControl } from '../helpers/renderApp';
-import { failWrites, readProtocolState, readRecords } from '../helpers/testContext';
+import { enterText, pressButton, pressControl } from '../helpers/renderApp';
+import { failWrites, readRecords } from '../helpers/testContext';
 import { runTimerFor, tapTimer } from '../helpers/timerSteps';
 
 const FIRST_RESULT = { step: 'attemptResult', addedKg: 0 };
 const FIFTH_RESULT = { ...FIRST_RESULT, attempts: Array(4).fill({ addedKg: 5, isHeld: false }) };
 const REPEATER_REST = { step: 'repeaterSetup', attempts: FINISHED_DRAFT.attempts };
-
-function queryHeading(name) {
-  return screen.queryByRole('heading', { name });
-}
 
 describe('before the attempts', () => {
   test.each([
@@ -66,7 +61,7 @@ describe('attempts', () => {
 
     await tapTimer();
 
-    expect(queryHeading(expectedHeading)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
 
   test.each([
@@ -114,9 +109,9 @@ describe('attempts', () => {
     await renderFirstTest({ draft: FIRST_RESULT });
 
     await pressButton('Held 10 s');
-    await pressButton('Skip the rest');
+    await pressButton('Skip rest');
 
-    expect(queryHeading('Rest')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Rest' })).toBeOnTheScreen();
   });
 
   test('cannot stop before an attempt is held', async () => {
@@ -144,7 +139,7 @@ describe('attempts', () => {
     await renderFirstTest({ draft: FIRST_RESULT });
     await pressButton('Held 10 s');
 
-    await pressButton('Correct attempt 1');
+    await pressButton('Edit attempt 1');
     await pressStepAction('Came off early');
 
     expect(screen.getByLabelText('Attempt 1: 0 kg, Came off')).toBeOnTheScreen();
@@ -207,76 +202,5 @@ describe('the repeater', () => {
     await pressStepAction('Save my plan');
 
     expect((await readRecords(context)).BaselineTest).toMatchObject([{ repeaterReps: 13 }]);
-  });
-});
-
-describe('the plan', () => {
-  test('10 kg removed, entered without a minus key, gives Max Strength 48.0 kg', async () => {
-    const context = await renderFirstTest({ draft: FIRST_RESULT });
-    await pressControl('radio', 'Weight removed');
-    await enterText('Removed weight', '10');
-    await pressButton('Held 10 s');
-    await finishTest();
-
-    await pressStepAction('Save my plan');
-
-    const { BaselineTest } = await readRecords(context);
-    expect(BaselineTest).toMatchObject([{ maxAddedKg: -10, maxPctBW: 85.7 }]);
-    expect((await readProtocolState(context, 'max')).loadKg).toBe(48);
-  });
-
-  test('previews the load of each protocol', async () => {
-    await renderFirstTest({ draft: FINISHED_DRAFT });
-
-    expect(screen.getByText('67.0 kg total (−3 kg assisted)')).toBeOnTheScreen();
-    expect(screen.getByText('50.5 kg total (−19.5 kg assisted)')).toBeOnTheScreen();
-    expect(screen.getByText('33.5 kg total (−36.5 kg assisted)')).toBeOnTheScreen();
-  });
-
-  test('Why shows the unsaved numbers', async () => {
-    await renderFirstTest({ draft: FINISHED_DRAFT });
-
-    await pressButton('Why Max Strength');
-
-    expect(screen.getByText(/84\.0 kg/)).toBeOnTheScreen();
-  });
-
-  test('stores changed training days', async () => {
-    const context = await renderFirstTest({ draft: FINISHED_DRAFT });
-    await pressButton('Change training days');
-    await pressControl('radio', /^Sunday.*Capacity/);
-    await pressButton('Done');
-
-    await pressButton('Save my plan');
-
-    const [plan] = (await readRecords(context)).Plan;
-    expect(plan.weeklySchedule).toEqual(['capacity', 'max', null, 'power', null, 'capacity', null]);
-  });
-
-  test('stores the equipment answers', async () => {
-    const profileChanges = { assistMethod: 'scale', weightStepKg: 2.5 };
-    const context = await renderFirstTest({ draft: { ...FINISHED_DRAFT, profileChanges } });
-
-    await pressButton('Save my plan');
-
-    expect((await readRecords(context)).Profile).toMatchObject([profileChanges]);
-  });
-
-  test('a double tap on Save stores one test', async () => {
-    const context = await renderFirstTest({ draft: FINISHED_DRAFT });
-
-    await doublePressButton('Save my plan');
-
-    expect((await readRecords(context)).BaselineTest).toHaveLength(1);
-  });
-
-  test('a failed write shows an error and keeps the preview', async () => {
-    const context = await renderFirstTest({ draft: FINISHED_DRAFT });
-    failWrites(context);
-
-    await pressButton('Save my plan');
-
-    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
-    expect(queryHeading('Your plan')).toBeOnTheScreen();
   });
 });

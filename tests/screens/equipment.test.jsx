@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { FINISHED_DRAFT, renderFirstTest } from '../helpers/baselineSteps';
+import { openSettingsRow } from '../helpers/dataSteps';
 import {
   doublePressButton,
   pressAndroidBack,
@@ -12,8 +13,7 @@ import { failWrites } from '../helpers/testContext';
 describe('Equipment', () => {
   async function renderEditedEquipment() {
     const context = await renderApp({ scenario: 'power-day' });
-    await pressButton('Settings');
-    await pressButton(/^Equipment/);
+    await openSettingsRow(/^Equipment/);
     await pressControl('radio', 'Feet on a bathroom scale');
     await pressControl('radio', '2.5 kg');
     return context;

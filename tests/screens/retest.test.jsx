@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { finishTest, holdAttempt, pressStepAction } from '../helpers/baselineSteps';
+import { openSettingsRow } from '../helpers/dataSteps';
 import { enterText, pressButton, pressControl, renderApp } from '../helpers/renderApp';
 import { readRecords } from '../helpers/testContext';
 
 async function openProfileStep() {
-  await pressButton('Settings');
-  await pressButton(/^Retest baseline/);
+  await openSettingsRow(/^Retest baseline/);
   await pressStepAction('I am 18+ and pain-free');
 }
 
@@ -49,14 +49,23 @@ test('says that tests on different edges do not compare', async () => {
   expect(screen.getByText(/used different edges/)).toBeOnTheScreen();
 });
 
-test('saving stores the test with the confirmed body weight and returns to Today', async () => {
-  const context = await renderApp();
+test('saving returns to Today', async () => {
+  await renderApp();
   await openProfileStep();
   await runRetestAt72Kg();
 
   await pressStepAction('Save my plan');
 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+test('saving stores the test with the confirmed body weight', async () => {
+  const context = await renderApp();
+  await openProfileStep();
+  await runRetestAt72Kg();
+
+  await pressStepAction('Save my plan');
+
   expect(await readRecords(context)).toMatchObject({
     Profile: [{ bodyWeightKg: 72 }],
     BaselineTest: [{ bodyWeightKg: 70 }, { bodyWeightKg: 72, maxAddedKg: 18 }],

@@ -10,16 +10,12 @@ import {
   submitProfile,
 } from '../baselineSteps';
 import { pressButton, pressControl } from '../preview';
+import { openSettingsRow } from '../settingsSteps';
 import { runTimerFor, tapTimer } from '../timerSteps';
 
 const NEW_CLIMBER = { scenario: 'subscribed' };
 const UNTESTED_CLIMBER = { scenario: 'profile-only' };
 const EXPERIENCED_CLIMBER = { scenario: 'plateau' };
-
-async function openSetting(page, name) {
-  await pressButton(page, 'Settings');
-  await pressButton(page, name);
-}
 
 async function beginFirstHang(page) {
   await openFirstAttempt(page);
@@ -36,7 +32,7 @@ async function openAttemptRest(page) {
 async function runSecondHang(page) {
   await openFirstAttempt(page);
   await holdAttempt(page, '7');
-  await pressButton(page, 'Skip the rest');
+  await pressButton(page, 'Skip rest');
   await runHang(page);
 }
 
@@ -59,14 +55,14 @@ async function stopRepeater(page) {
 async function failFiveAttempts(page) {
   await openFirstAttempt(page);
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
-    if (attemptIndex > 0) await pressButton(page, 'Skip the rest');
+    if (attemptIndex > 0) await pressButton(page, 'Skip rest');
     await runHang(page);
     await pressButton(page, 'Came off early');
   }
 }
 
 async function openRetestPreview(page) {
-  await openSetting(page, /^Retest baseline/);
+  await openSettingsRow(page, /^Retest baseline/);
   await openPlanPreview(page, '20');
 }
 
@@ -109,6 +105,14 @@ const FIRST_TEST_STATES = [
   { name: 'baseline-safety', expectedText: 'Before you hang' },
   { name: 'baseline-equipment', prepareState: confirmSafety, expectedText: 'Smallest weight step' },
   { name: 'baseline-warm-up', prepareState: openWarmUp, expectedText: 'Warm up first' },
+  {
+    name: 'baseline-warm-up-timer',
+    async prepareState(page) {
+      await openWarmUp(page);
+      await pressButton(page, 'Start warm-up');
+    },
+    expectedText: 'Jog or jump',
+  },
   { name: 'baseline-attempt-setup', prepareState: openFirstAttempt, expectedText: 'Set your load' },
   { name: 'baseline-attempt-hang', prepareState: beginFirstHang, expectedText: /^Hang$/ },
   { name: 'baseline-attempt-rest', prepareState: openAttemptRest, expectedText: 'Next: Attempt 2' },
@@ -116,6 +120,14 @@ const FIRST_TEST_STATES = [
   { name: 'baseline-leave', prepareState: openLeaveSheet, expectedText: 'Leave the test?' },
   { name: 'baseline-no-result', prepareState: failFiveAttempts, expectedText: 'No result yet' },
   { name: 'baseline-repeater-rest', prepareState: openRepeater, expectedText: 'Next: Repeater' },
+  {
+    name: 'baseline-repeater-setup',
+    async prepareState(page) {
+      await openRepeater(page);
+      await pressButton(page, 'Skip rest');
+    },
+    expectedText: 'Hang to failure',
+  },
   {
     name: 'baseline-repeater-hang',
     prepareState: beginRepeater,
@@ -137,12 +149,22 @@ const STATES_WITH_PLAN = [
   {
     name: 'retest-profile',
     async prepareState(page) {
-      await openSetting(page, /^Retest baseline/);
+      await openSettingsRow(page, /^Retest baseline/);
       await confirmSafety(page);
     },
     expectedText: 'Still the same?',
   },
   { name: 'retest-plan', prepareState: openRetestPreview, expectedText: 'Your new plan' },
+  {
+    name: 'retest-plan-in-pounds',
+    async prepareState(page) {
+      await openSettingsRow(page, /^Units/);
+      await pressControl(page, 'radio', 'Pounds');
+      await pressButton(page, /^Retest baseline/);
+      await openPlanPreview(page, '132.5');
+    },
+    expectedText: 'Your new plan',
+  },
   { name: 'baseline-detail', prepareState: openOldestBaseline, expectedText: 'built on this test' },
   {
     name: 'baseline-detail-delete',
@@ -157,7 +179,7 @@ const STATES_WITH_PLAN = [
   {
     name: 'equipment',
     options: { scenario: 'extreme-values' },
-    prepareState: (page) => openSetting(page, /^Equipment/),
+    prepareState: (page) => openSettingsRow(page, /^Equipment/),
     expectedText: 'Smallest weight step',
   },
   {
