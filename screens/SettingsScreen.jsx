@@ -51,9 +51,11 @@ export default function SettingsScreen({ navigation }) {
 
   function changeRestReminder(isRestReminderEnabled) {
     restReminderWrite.execute({ isRestReminderEnabled }, ({ wasDenied }) => {
-      if (wasDenied) reportDenial();
-      else if (isRestReminderEnabled && reminders.needsExactAlarmAccess)
+      if (wasDenied) {
+        reportDenial();
+      } else if (isRestReminderEnabled && reminders.needsExactAlarmAccess) {
         setSheetName('exactAlarms');
+      }
     });
   }
 

@@ -26,7 +26,7 @@ export default function RecordCounts({ counts }) {
               {value}
             </AppText>
             <AppText variant="captionBold" color="onBand" style={styles.label}>
-              {label}
+              {t(`logTable.countLabel.${tableName}`, { count: counts?.[tableName] ?? 0 })}
             </AppText>
           </View>
         );

@@ -22,7 +22,7 @@ describe('from Settings', () => {
   });
 
   test("the billing notice opens the store's subscription page", async () => {
-    await pressButton(/^Billing continues/);
+    await pressButton(/^This does not stop billing/);
 
     expect(context.entitlements.managementOpenCount).toBe(1);
   });

@@ -1,13 +1,9 @@
 import backup from '../../fixtures/version-1.json';
 import { pickFile } from '../fileSteps';
 import { pressButton } from '../preview';
+import { openSettingsRow } from '../settingsSteps';
 
 const BACKUP_TEXT = JSON.stringify(backup);
-
-async function openSettingsRow(page, name) {
-  await pressButton(page, 'Settings');
-  await pressButton(page, name);
-}
 
 async function pickFromSettings(page, content) {
   await openSettingsRow(page, /^Restore a backup/);
@@ -79,7 +75,7 @@ export default [
     name: 'delete-data-expired',
     options: { scenario: 'one-month', entitlement: 'expired' },
     prepareState: (page) => pressButton(page, 'Delete all data'),
-    expectedText: 'Billing continues',
+    expectedText: 'This does not stop billing',
   },
   {
     name: 'delete-data-confirmation',

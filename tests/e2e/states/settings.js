@@ -1,16 +1,10 @@
 import { pressButton, pressControl } from '../preview';
+import { openSettings, openSettingsRow } from '../settingsSteps';
 
 const TRAINING_DAY = { scenario: 'training-day' };
 
-const openSettings = (page) => pressButton(page, 'Settings');
-
-async function openSetting(page, rowName) {
-  await openSettings(page);
-  await pressButton(page, rowName);
-}
-
 async function turnOnCheckInReminder(page) {
-  await openSetting(page, /^Check-in reminder/);
+  await openSettingsRow(page, /^Check-in reminder/);
   await pressButton(page, 'Turn on reminder');
 }
 
@@ -35,14 +29,14 @@ export default [
   {
     name: 'settings-body-weight',
     options: TRAINING_DAY,
-    prepareState: (page) => openSetting(page, /^Body weight/),
+    prepareState: (page) => openSettingsRow(page, /^Body weight/),
     expectedText: 'Your total loads stay the same.',
   },
   {
     name: 'settings-body-weight-invalid',
     options: { scenario: 'extreme-values' },
     async prepareState(page) {
-      await openSetting(page, /^Body weight/);
+      await openSettingsRow(page, /^Body weight/);
       await page.getByRole('textbox', { name: 'Your weight' }).fill('450');
     },
     expectedText: 'Enter a value from',
@@ -50,7 +44,7 @@ export default [
   {
     name: 'settings-units',
     options: TRAINING_DAY,
-    prepareState: (page) => openSetting(page, /^Units/),
+    prepareState: (page) => openSettingsRow(page, /^Units/),
     expectedText: 'Kilograms',
   },
   {
