@@ -21,12 +21,12 @@ import {
   formatProtocolName,
   formatTweakName,
 } from '../../utils/formatTraining';
-import { formatTotalLoad, formatWeight } from '../../utils/formatWeight';
+import { formatTotalLoad } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 
 function describeSession({ record: session, change }, units) {
   const { icon, bandColor, lineColor } = PROTOCOL_THEMES[session.protocolId];
-  const weight = formatWeight(session.actualLoadKg, units);
+  const weight = formatTotalLoad(session.actualLoadKg, units);
   return {
     badge: { icon, bandColor },
     iconColor: lineColor,

@@ -27,9 +27,12 @@ async function scrollToRow(rowIndex) {
 
 describe('a row', () => {
   test.each([
-    ['done-today', 'Max Strength. Today. 5 × 10 s at 67.0 kg · Load went up. RPE 6'],
-    ['day-off', 'Max Strength. Yesterday. 5 × 10 s at 67.0 kg · No change. RPE 8'],
-    ['interrupted-session', 'Max Strength. Today. 2 of 5 sets at 67.0 kg · Load came down. No RPE'],
+    ['done-today', 'Max Strength. Today. 5 × 10 s at 67.0 kg total · Load went up. RPE 6'],
+    ['day-off', 'Max Strength. Yesterday. 5 × 10 s at 67.0 kg total · No change. RPE 8'],
+    [
+      'interrupted-session',
+      'Max Strength. Today. 2 of 5 sets at 67.0 kg total · Load came down. No RPE',
+    ],
     ['done-today', 'Check-in. Today. Soreness 1 · Sleep 4 · Energy 4. Readiness 83'],
     ['active-tweak', 'Left ring finger, A2. Sat 9 Jan. Active. Pain 5'],
     ['resolved-tweak', 'Left ring finger, A2. Sun 27 Dec 2026. Resolved after 7 days. Pain 5'],
@@ -45,7 +48,9 @@ describe('a row', () => {
       runSession(context, { protocolId: 'max', rpe: 8, actualLoadKg: 64, missedHangs: 2 }),
     );
 
-    expect(screen.getByText('5 × 10 s at 64.0 kg · 2 missed hangs · No change')).toBeOnTheScreen();
+    expect(
+      screen.getByText('5 × 10 s at 64.0 kg total · 2 missed hangs · No change'),
+    ).toBeOnTheScreen();
   });
 
   test('says that a session overrode a rest recommendation', async () => {
@@ -59,7 +64,7 @@ describe('a row', () => {
   test('shows its load in pounds', async () => {
     await openHistory('day-off', (context) => saveProfile(context, { units: 'lb' }));
 
-    expect(screen.getByText('5 × 10 s at 147.7 lb · No change')).toBeOnTheScreen();
+    expect(screen.getByText('5 × 10 s at 147.7 lb total · No change')).toBeOnTheScreen();
   });
 
   test.each([
