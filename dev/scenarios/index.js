@@ -21,6 +21,13 @@ const LONG_NOTE = 'Warmed up slowly, then the left hand kept opening on the last
   .repeat(30)
   .slice(0, MAX_NOTE_LENGTH);
 
+async function createPlateau(context, rpe) {
+  await createSamplePlan(context, { ageDays: 30 });
+  for (const dayOffset of [-28, -21, -14, -7]) {
+    await runSession(shiftContext(context, dayOffset), { protocolId: 'max', rpe });
+  }
+}
+
 /** Each scenario stores data in an empty database, relative to the clock of its service context. */
 export const SCENARIOS = {
   'fresh-install': async () => {},
@@ -75,12 +82,8 @@ export const SCENARIOS = {
     await runSession(shiftContext(context, -7), { protocolId: 'max', rpe: 7 });
   },
   layoff: (context) => createSamplePlan(context, { ageDays: 20 }),
-  plateau: async (context) => {
-    await createSamplePlan(context, { ageDays: 30 });
-    for (const dayOffset of [-28, -21, -14, -7]) {
-      await runSession(shiftContext(context, dayOffset), { protocolId: 'max', rpe: 8 });
-    }
-  },
+  plateau: (context) => createPlateau(context, 8),
+  'strained-plateau': (context) => createPlateau(context, 9),
   'retest-due': (context) => simulateHistory(context, { dayCount: 60, seed: 7_000 }),
   'extreme-values': async (context) => {
     await simulateHistory(context, {
