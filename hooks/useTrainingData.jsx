@@ -1,11 +1,10 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { MS_PER_MINUTE } from '../domain/units';
 import { loadTrainingData } from '../services/trainingData';
 import { t } from '../utils/i18n';
 import { useShowToast } from '../utils/toast';
 import { useLifecycleEvent } from './useLifecycleEvent';
 import { useServiceContext } from './useServiceContext';
-
-const MS_PER_MINUTE = 60_000;
 
 const TrainingDataContext = createContext(null);
 const RefreshContext = createContext(null);

@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
 import { t } from '../utils/i18n';
 import { useShowToast } from '../utils/toast';
+import { useExclusiveTask } from './useExclusiveTask';
 import { useServiceContext } from './useServiceContext';
 import { useRefreshTrainingData } from './useTrainingData';
 
@@ -14,30 +14,22 @@ export function useWriteAction(service, { isSingleUse = false } = {}) {
   const context = useServiceContext();
   const refreshTrainingData = useRefreshTrainingData();
   const showToast = useShowToast();
-  const [isPending, setIsPending] = useState(false);
-  // Two taps can arrive before the next render, so the lock cannot be state.
-  const isLockedRef = useRef(false);
+  const { runTask, isPending } = useExclusiveTask();
 
-  function setLocked(isLocked) {
-    isLockedRef.current = isLocked;
-    setIsPending(isLocked);
-  }
-
-  async function execute(input, onSuccess) {
-    if (isLockedRef.current) return;
-    setLocked(true);
-    let result;
-    try {
-      result = await service(context, input);
-    } catch (error) {
-      console.warn(`${service.name} failed and its transaction was rolled back`, error);
-      showToast({ tone: 'danger', message: t('error.writeFailed') });
-      setLocked(false);
-      return;
-    }
-    await refreshTrainingData();
-    if (!isSingleUse) setLocked(false);
-    onSuccess?.(result);
+  function execute(input, onSuccess) {
+    return runTask(async ({ retainLock }) => {
+      let result;
+      try {
+        result = await service(context, input);
+      } catch (error) {
+        console.warn(`${service.name} failed and its transaction was rolled back`, error);
+        showToast({ tone: 'danger', message: t('error.writeFailed') });
+        return;
+      }
+      if (isSingleUse) retainLock();
+      await refreshTrainingData();
+      onSuccess?.(result);
+    });
   }
 
   return { execute, isPending };
