@@ -67,6 +67,7 @@ export default function AdjustProtocolScreen({ navigation, route }) {
           storedValue={getStoredValue(variable)}
           profile={profile}
           onChange={(value) => setValues((previous) => ({ ...previous, [variable]: value }))}
+          onOpenSetupGuide={() => navigation.navigate('SetupGuide', { loadKg: values.load })}
         />
       ))}
       <DiscardSheet guard={guard} />

@@ -18,6 +18,11 @@ import { formatProtocolName } from '../utils/formatTraining';
 import { t } from '../utils/i18n';
 import { useIsNarrowScreen } from '../utils/theme';
 
+function formatTitle(session, isEditing) {
+  if (isEditing) return t('rpeEntry.editTitle');
+  return t(session?.status === 'abandoned' ? 'rpeEntry.endedEarlyTitle' : 'rpeEntry.title');
+}
+
 /** Rates a session that has just ended, or with `isEditing` edits a stored one. */
 export default function RpeEntryScreen({ navigation, route }) {
   const { sessionId, isEditing = false } = route.params;
@@ -32,7 +37,7 @@ export default function RpeEntryScreen({ navigation, route }) {
   const guard = useDiscardGuard(
     Object.entries(editedFields).some(([field, value]) => value !== storedSession?.[field]),
   );
-  const title = t(isEditing ? 'rpeEntry.editTitle' : 'rpeEntry.title');
+  const title = formatTitle(storedSession, isEditing);
 
   if (!storedSession) {
     return (

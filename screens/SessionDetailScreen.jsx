@@ -1,6 +1,6 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useState } from 'react';
 import SessionChangeCard from '../components/session/SessionChangeCard';
 import SessionRecord from '../components/session/SessionRecord';
@@ -85,7 +85,7 @@ export default function SessionDetailScreen({ navigation, route }) {
       <Button
         label={t('sessionDetail.delete')}
         variant="dangerText"
-        icon={faTrashCan}
+        icon={faTrash}
         onPress={() => setIsConfirmingDelete(true)}
       />
       {isConfirmingDelete && (

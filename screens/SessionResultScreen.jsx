@@ -8,10 +8,10 @@ import PausedNotice from '../components/protocols/PausedNotice';
 import ResultBand from '../components/session/ResultBand';
 import ResultExplanation from '../components/session/ResultExplanation';
 import SessionStats from '../components/session/SessionStats';
-import PromptCard from '../components/ui/PromptCard';
 import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';
 import Notice from '../components/ui/Notice';
+import PromptCard from '../components/ui/PromptCard';
 import QueryFallback from '../components/ui/QueryFallback';
 import Screen from '../components/ui/Screen';
 import { isProtocolHidden } from '../domain/readiness';
@@ -41,6 +41,8 @@ export default function SessionResultScreen({ navigation, route }) {
   function renderResult(result) {
     const { session, protocolState, laterChange, newBests } = result;
     const differences = listStateDifferences(session.paramsSnapshot, protocolState);
+    const bandVariables =
+      differences.length > 0 ? differences.map(({ variable }) => variable) : ['load'];
     const offeredLoadKg = findActualLoadOffer(result, { activeTweaks, restRecommendation });
     return (
       <>
@@ -100,7 +102,7 @@ export default function SessionResultScreen({ navigation, route }) {
           <ParameterRows
             protocolState={protocolState}
             profile={profile}
-            omittedVariables={differences.map(({ variable }) => variable)}
+            omittedVariables={bandVariables}
           />
         </Card>
         <NextStepCard protocolState={protocolState} profile={profile} />

@@ -12,8 +12,6 @@ import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';
 import ConfirmSheet from '../components/ui/ConfirmSheet';
 import DiscardSheet from '../components/ui/DiscardSheet';
-import ListGroup from '../components/ui/ListGroup';
-import ListRow from '../components/ui/ListRow';
 import QueryFallback from '../components/ui/QueryFallback';
 import Screen from '../components/ui/Screen';
 import { getLatestPain } from '../domain/tweaks';
@@ -26,10 +24,10 @@ import { t } from '../utils/i18n';
 import { useShowToast } from '../utils/toast';
 
 function TweakPage({ navigation, tweak, changes }) {
-  const { currentDate, profile } = useTrainingData();
+  const { currentDate, profile, protocolStates } = useTrainingData();
   const showToast = useShowToast();
   const [pain, setPain] = useState(getLatestPain(tweak));
-  const [openSheet, setOpenSheet] = useState(null);
+  const [activeSheet, setActiveSheet] = useState(null);
   const editAction = useWriteAction(editTweak);
   const resolveAction = useWriteAction(resolveTweak, { isSingleUse: true });
   const removeAction = useWriteAction(removeTweak, { isSingleUse: true });
@@ -47,10 +45,22 @@ function TweakPage({ navigation, tweak, changes }) {
     );
   }
 
-  function closeScreen() {
-    setOpenSheet(null);
+  function closeScreen(toastMessage) {
+    setActiveSheet(null);
+    showToast({ tone: 'success', message: toastMessage });
     guard.allowRemoval();
     navigation.goBack();
+  }
+
+  function confirmResolve() {
+    const unsavedPain = hasUnsavedPain && pain !== null ? pain : undefined;
+    resolveAction.execute({ tweakId, pain: unsavedPain }, () =>
+      closeScreen(t('tweak.detail.resolveDone')),
+    );
+  }
+
+  function confirmDelete() {
+    removeAction.execute({ tweakId }, () => closeScreen(t('tweak.detail.deleteDone')));
   }
 
   const footer = isPainDue ? (
@@ -63,7 +73,14 @@ function TweakPage({ navigation, tweak, changes }) {
   ) : (
     <Button label={t('common.done')} onPress={navigation.goBack} />
   );
-  const loadCutCard = changes.length > 0 && <LoadCutCard changes={changes} units={profile.units} />;
+  const loadCutCard = changes.length > 0 && (
+    <LoadCutCard
+      changes={changes}
+      protocolStates={protocolStates}
+      profile={profile}
+      onOpenSetupGuide={(loadKg) => navigation.navigate('SetupGuide', { loadKg })}
+    />
+  );
 
   return (
     <Screen title={t('tweak.detailTitle')} onBack={navigation.goBack} footer={isActive && footer}>
@@ -76,52 +93,52 @@ function TweakPage({ navigation, tweak, changes }) {
       )}
       {isNew && loadCutCard}
       {isActive && <PainCard title={t('tweak.painTodayTitle')} pain={pain} onChange={setPain} />}
+      {isActive && (
+        <Button
+          label={t('tweak.detail.resolve')}
+          variant="secondary"
+          icon={faCircleCheck}
+          onPress={() => setActiveSheet('resolve')}
+        />
+      )}
       <PainChartCard painLog={tweak.painLog} currentDate={currentDate} />
       {!isNew && loadCutCard}
-      {tweak.note !== '' && (
+      {tweak.note.trim() !== '' && (
         <Card title={t('common.note')}>
           <AppText selectable>{tweak.note}</AppText>
         </Card>
       )}
-      <ListGroup>
-        {isActive && (
-          <ListRow
-            icon={faCircleCheck}
-            label={t('tweak.detail.resolve')}
-            onPress={() => setOpenSheet('resolve')}
-          />
-        )}
-        <ListRow
-          icon={faPen}
-          label={t('tweak.detail.edit')}
-          onPress={() => navigation.navigate('TweakEdit', { tweak })}
-        />
-        <ListRow
-          icon={faTrash}
-          label={t('tweak.detail.delete')}
-          isDestructive
-          onPress={() => setOpenSheet('delete')}
-        />
-      </ListGroup>
-      {openSheet === 'resolve' && (
+      <Button
+        label={t('tweak.detail.edit')}
+        variant="secondary"
+        icon={faPen}
+        onPress={() => navigation.navigate('TweakEdit', { tweak })}
+      />
+      <Button
+        label={t('tweak.detail.delete')}
+        variant="dangerText"
+        icon={faTrash}
+        onPress={() => setActiveSheet('delete')}
+      />
+      {activeSheet === 'resolve' && (
         <ConfirmSheet
           title={t('tweak.detail.resolveTitle')}
           message={t('tweak.detail.resolveMessage')}
           confirmLabel={t('tweak.detail.resolveConfirm')}
           isBusy={resolveAction.isPending}
-          onConfirm={() => resolveAction.execute({ tweakId }, closeScreen)}
-          onCancel={() => setOpenSheet(null)}
+          onConfirm={confirmResolve}
+          onCancel={() => setActiveSheet(null)}
         />
       )}
-      {openSheet === 'delete' && (
+      {activeSheet === 'delete' && (
         <ConfirmSheet
           title={t('tweak.detail.deleteTitle')}
           message={t('tweak.detail.deleteMessage')}
           confirmLabel={t('common.delete')}
           isDestructive
           isBusy={removeAction.isPending}
-          onConfirm={() => removeAction.execute({ tweakId }, closeScreen)}
-          onCancel={() => setOpenSheet(null)}
+          onConfirm={confirmDelete}
+          onCancel={() => setActiveSheet(null)}
         />
       )}
       <DiscardSheet guard={guard} />

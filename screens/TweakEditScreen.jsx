@@ -14,7 +14,7 @@ function pickEditableValues({ hand, finger, location, note, status, hasWarningSi
   return status === 'active' ? { ...values, hasWarningSigns } : values;
 }
 
-/** Corrects the spot, note and warning signs of the `tweak` in the route's params. */
+/** Corrects the location, note and warning signs of the `tweak` in the route's params. */
 export default function TweakEditScreen({ navigation, route }) {
   const { tweak } = route.params;
   const [values, setValues] = useState(() => pickEditableValues(tweak));

@@ -1,3 +1,4 @@
+import SetupLink from '../components/protocols/SetupLink';
 import AppText from '../components/ui/AppText';
 import Card from '../components/ui/Card';
 import Screen from '../components/ui/Screen';
@@ -36,12 +37,19 @@ export default function WhyScreen({ navigation, route }) {
     if (topic === 'progression') {
       return <ProgressionOverview protocolStates={protocolStates} profile={profile} />;
     }
+    // The equipment and body weight of a preview are not in `profile` yet, so it has no set-up.
+    if (preview) return <ProtocolOverview {...preview} units={profile.units} />;
+    const protocolState = protocolStates[topic];
+    const { loadKg } = protocolState;
     return (
-      <ProtocolOverview
-        baseline={preview?.baseline ?? baseline}
-        protocolState={preview?.protocolState ?? protocolStates[topic]}
-        units={profile.units}
-      />
+      <ProtocolOverview baseline={baseline} protocolState={protocolState} units={profile.units}>
+        <SetupLink
+          loadKg={loadKg}
+          profile={profile}
+          color="accent"
+          onPress={() => navigation.navigate('SetupGuide', { loadKg })}
+        />
+      </ProtocolOverview>
     );
   }
 

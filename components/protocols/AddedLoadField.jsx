@@ -10,14 +10,22 @@ const SIGNS_BY_DIRECTION = { added: 1, removed: -1 };
 
 /**
  * Edits a total load as the weight added to or removed from `profile.bodyWeightKg`, because the
- * decimal keypad has no minus key. `totalKg` is null while the typed text is invalid.
+ * decimal keypad has no minus key. `totalKg` is null while the typed text is invalid. A field that
+ * mounts in that state takes its direction from `fallbackTotalKg`.
  */
-export default function AddedLoadField({ totalKg, onChange, totalRangeKg, profile }) {
+export default function AddedLoadField({
+  totalKg,
+  fallbackTotalKg,
+  onChange,
+  totalRangeKg,
+  profile,
+}) {
   const { bodyWeightKg, units } = profile;
   const addedKg = totalKg === null ? null : calculateAddedLoad(totalKg, bodyWeightKg);
   const magnitudeKg = addedKg === null ? null : Math.abs(addedKg);
+  const isAssisted = (totalKg ?? fallbackTotalKg) < bodyWeightKg;
   // Zero has no sign, so the direction is state of its own.
-  const [direction, setDirection] = useState(addedKg < 0 ? 'removed' : 'added');
+  const [direction, setDirection] = useState(isAssisted ? 'removed' : 'added');
   const limitKg = direction === 'added' ? totalRangeKg.max : totalRangeKg.min;
 
   function reportLoad(nextMagnitudeKg, nextDirection) {

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { PROTOCOL_THEMES } from '../../assets/theme/protocolThemes';
 import { RADIUS, SPACING, TARGET_SIZE } from '../../assets/theme/tokens';
 import { WEEKDAYS_FROM_MONDAY } from '../../domain/dates';
-import { calculateSetup } from '../../domain/equipment';
 import { formatProtocolName, formatRhythm, formatSets } from '../../utils/formatTraining';
-import { formatLoad, formatSetup } from '../../utils/formatWeight';
+import { formatLoad } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import { createThemedStyles } from '../../utils/theme';
 import AppText from '../ui/AppText';
@@ -48,10 +47,7 @@ export default function ProtocolBand({
       <AppText variant="bodyBold" color="onBand" style={styles.load}>
         {formatLoad(loadKg, profile)}
       </AppText>
-      <SetupLink
-        sentence={formatSetup(calculateSetup(loadKg, profile), profile.units)}
-        onPress={onOpenSetupGuide}
-      />
+      <SetupLink loadKg={loadKg} profile={profile} onPress={onOpenSetupGuide} />
       <Row>
         <TagList
           labels={[formatSets(protocolState), formatRhythm(protocolState)]}

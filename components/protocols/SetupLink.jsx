@@ -1,13 +1,16 @@
 import { faCircleQuestion } from '@fortawesome/free-solid-svg-icons/faCircleQuestion';
 import { StyleSheet } from 'react-native';
 import { SPACING, TARGET_SIZE } from '../../assets/theme/tokens';
+import { calculateSetup } from '../../domain/equipment';
+import { formatSetup } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 
-/** A prescription's set-up sentence, which opens the set-up guide. `color` is a palette key. */
-export default function SetupLink({ sentence, color = 'onBand', onPress }) {
+/** The set-up sentence of a total load, which opens the set-up guide. `color` is a palette key. */
+export default function SetupLink({ loadKg, profile, color = 'onBand', onPress }) {
+  const sentence = formatSetup(calculateSetup(loadKg, profile), profile.units);
   return (
     <Touchable
       label={sentence}

@@ -26,6 +26,7 @@ export default function StartActions({ protocolId, restRecommendation, onStart }
       <Button
         label={t('common.start')}
         accessibilityLabel={t('protocolList.start', { name })}
+        variant="onBand"
         icon={faPlay}
         onPress={() => onStart({ protocolId })}
         style={styles.button}
@@ -36,5 +37,5 @@ export default function StartActions({ protocolId, restRecommendation, onStart }
 
 const styles = StyleSheet.create({
   actions: { flexWrap: 'wrap', alignItems: 'stretch', gap: SPACING.compact, marginTop: 4 },
-  button: { flexGrow: 1, minWidth: '45%', minHeight: 52 },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -1,10 +1,10 @@
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import { calculateSetup } from '../../domain/equipment';
+import { StyleSheet, View } from 'react-native';
 import { VARIABLE_LIMITS } from '../../domain/limits';
 import { calculateLoadStep, LOAD_ROUNDING_KG, roundLoad } from '../../domain/loads';
 import { isLargeLoadIncrease } from '../../domain/nextStep';
 import { formatVariableValue } from '../../utils/formatTraining';
-import { formatCompactWeight, formatLoad, formatSetup } from '../../utils/formatWeight';
+import { formatCompactWeight, formatLoad } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
@@ -12,12 +12,20 @@ import Notice from '../ui/Notice';
 import NumberStepper from '../ui/NumberStepper';
 import Tag from '../ui/Tag';
 import WeightStepper from '../ui/WeightStepper';
+import SetupLink from './SetupLink';
 
 /**
  * Edits one variable of a protocol within its limits. A load is rounded as it is entered, so the
  * sentence under it always shows the value that will be stored. `value` is null while invalid.
  */
-export default function VariableField({ variable, value, storedValue, profile, onChange }) {
+export default function VariableField({
+  variable,
+  value,
+  storedValue,
+  profile,
+  onChange,
+  onOpenSetupGuide,
+}) {
   const { bodyWeightKg, units } = profile;
   const range = VARIABLE_LIMITS[variable];
   const storedText = formatVariableValue(variable, storedValue, units);
@@ -56,9 +64,12 @@ export default function VariableField({ variable, value, storedValue, profile, o
         units={units}
       />
       {value !== null && (
-        <AppText color="textSecondary" align="center">
-          {`${formatLoad(value, profile)}\n${formatSetup(calculateSetup(value, profile), units)}`}
-        </AppText>
+        <View style={styles.setup}>
+          <AppText color="textSecondary" align="center">
+            {formatLoad(value, profile)}
+          </AppText>
+          <SetupLink loadKg={value} profile={profile} color="accent" onPress={onOpenSetupGuide} />
+        </View>
       )}
       {value !== null && isLargeLoadIncrease(value - storedValue, bodyWeightKg) && (
         <Notice
@@ -73,3 +84,5 @@ export default function VariableField({ variable, value, storedValue, profile, o
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ setup: { alignItems: 'center' } });

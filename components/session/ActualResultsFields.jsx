@@ -35,6 +35,7 @@ export default function ActualResultsFields({ session, profile, onChange }) {
       >
         <AddedLoadField
           totalKg={session.actualLoadKg}
+          fallbackTotalKg={session.setupLoadKg}
           onChange={(actualLoadKg) => onChange({ actualLoadKg })}
           totalRangeKg={ACTUAL_LOAD_KG}
           profile={{ ...profile, bodyWeightKg: session.bodyWeightKg }}

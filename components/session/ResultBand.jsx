@@ -1,8 +1,7 @@
 import { PROTOCOL_THEMES } from '../../assets/theme/protocolThemes';
-import { calculateSetup } from '../../domain/equipment';
 import { calculateAddedLoad } from '../../domain/loads';
 import { formatProtocolName } from '../../utils/formatTraining';
-import { formatAddedLoad, formatSetup } from '../../utils/formatWeight';
+import { formatAddedLoad } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
 import SetupLink from '../protocols/SetupLink';
 import AppText from '../ui/AppText';
@@ -40,10 +39,7 @@ export default function ResultBand({ protocolState, differences, profile, onOpen
       {figures[0].variable === 'load' && (
         <AppText color="onBand">{t('sessionResult.addedLoad', { load: addedLoad })}</AppText>
       )}
-      <SetupLink
-        sentence={formatSetup(calculateSetup(loadKg, profile), units)}
-        onPress={onOpenSetupGuide}
-      />
+      <SetupLink loadKg={loadKg} profile={profile} onPress={onOpenSetupGuide} />
     </Band>
   );
 }

@@ -10,6 +10,10 @@ import Card from '../ui/Card';
 function isOutcomeInEffect({ change, laterChange, protocolState }) {
   if (laterChange === null) return true;
   if (change === null || change.from === change.to) return false;
+  // A tweak's cut starts from the load that the session set, so both explain the result.
+  if (laterChange.cause === 'newTweak' && change.variable === 'load') {
+    return laterChange.from === change.to;
+  }
   return getVariableValue(protocolState, change.variable) === change.to;
 }
 

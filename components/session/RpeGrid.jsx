@@ -80,8 +80,8 @@ const useStyles = createThemedStyles((palette) => ({
   selected: { borderStyle: 'solid', borderColor: palette.accent, backgroundColor: palette.accent },
   targetTag: {
     // The tag straddles the top border and takes no height at the default font scale.
-    marginTop: -11,
-    marginBottom: -9,
+    marginTop: -9,
+    marginBottom: -11,
     paddingHorizontal: 8,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

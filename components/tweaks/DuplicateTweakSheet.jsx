@@ -6,7 +6,7 @@ import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
 import FieldError from '../ui/FieldError';
 
-/** Asks whether a tweak at the spot of the active `tweak` is a pain update or a new injury. */
+/** Asks whether a tweak at the location of the active `tweak` is a pain update or a new injury. */
 export default function DuplicateTweakSheet({
   tweak,
   canMergeNotes,
@@ -15,6 +15,10 @@ export default function DuplicateTweakSheet({
   onLogNewInjury,
   onClose,
 }) {
+  function handleClose() {
+    if (!isBusy) onClose();
+  }
+
   const footer = (
     <>
       <Button
@@ -31,7 +35,7 @@ export default function DuplicateTweakSheet({
     </>
   );
   return (
-    <BottomSheet title={t('tweak.duplicate.title')} onClose={onClose} footer={footer}>
+    <BottomSheet title={t('tweak.duplicate.title')} onClose={handleClose} footer={footer}>
       <AppText color="textSecondary">
         {t('tweak.duplicate.message', {
           name: formatTweakName(tweak),

@@ -27,11 +27,9 @@ function getFingerY(finger, position) {
   return FINGERTIP_Y[finger] + position * (FINGER.baseY - FINGERTIP_Y[finger]);
 }
 
-function FingerShape({ hand, finger, isSelected, location }) {
+function FingerShape({ hand, finger, isSelected }) {
   const palette = usePalette();
   const leftX = getFingerX(hand, finger);
-  const hasMarker = isSelected && location in LOCATION_POSITIONS;
-  const markerY = getFingerY(finger, LOCATION_POSITIONS[location]);
   const creases = JOINT_POSITIONS.map(
     (position) => `M${leftX + 12} ${getFingerY(finger, position)}h25`,
   );
@@ -53,28 +51,27 @@ function FingerShape({ hand, finger, isSelected, location }) {
         strokeWidth={2}
         strokeLinecap="round"
       />
-      {hasMarker && (
-        <G>
-          <Rect
-            x={leftX + 4}
-            y={markerY - 12}
-            width={41}
-            height={24}
-            rx={9}
-            fill={palette.action}
-          />
-          <SvgText
-            x={leftX + FINGER.width / 2}
-            y={markerY + 4.5}
-            textAnchor="middle"
-            fontFamily={FONT_FAMILY.extraBold}
-            fontSize={12}
-            fill={palette.onAction}
-          >
-            {t(`tweak.location.${location}`)}
-          </SvgText>
-        </G>
-      )}
+    </G>
+  );
+}
+
+function LocationMarker({ hand, finger, location }) {
+  const palette = usePalette();
+  const leftX = getFingerX(hand, finger);
+  const markerY = getFingerY(finger, LOCATION_POSITIONS[location]);
+  return (
+    <G>
+      <Rect x={leftX + 4} y={markerY - 12} width={41} height={24} rx={9} fill={palette.action} />
+      <SvgText
+        x={leftX + FINGER.width / 2}
+        y={markerY + 4.5}
+        textAnchor="middle"
+        fontFamily={FONT_FAMILY.extraBold}
+        fontSize={12}
+        fill={palette.onAction}
+      >
+        {t(`tweak.location.${location}`)}
+      </SvgText>
     </G>
   );
 }
@@ -83,6 +80,7 @@ function FingerShape({ hand, finger, isSelected, location }) {
 export default function HandPicker({ hand, finger, location, onSelectFinger }) {
   const palette = usePalette();
   const mirrorTransform = hand === 'R' ? `translate(${CANVAS.width} 0) scale(-1 1)` : 'scale(1 1)';
+  const hasMarker = finger !== null && location !== null && location !== 'other';
   const formatPercentOfWidth = (length) => `${(length / CANVAS.width) * 100}%`;
 
   return (
@@ -90,14 +88,9 @@ export default function HandPicker({ hand, finger, location, onSelectFinger }) {
       <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}>
         <Path d={PALM_PATH} transform={mirrorTransform} fill={palette.illustration} />
         {FINGERS.map((name) => (
-          <FingerShape
-            key={name}
-            hand={hand}
-            finger={name}
-            isSelected={name === finger}
-            location={location}
-          />
+          <FingerShape key={name} hand={hand} finger={name} isSelected={name === finger} />
         ))}
+        {hasMarker && <LocationMarker hand={hand} finger={finger} location={location} />}
       </Svg>
       {FINGERS.map((name) => (
         <Touchable

@@ -1,24 +1,34 @@
+import { View } from 'react-native';
 import { TWEAK_REDUCTION_PERCENT } from '../../domain/progression';
 import { formatProtocolName } from '../../utils/formatTraining';
-import { formatWeight } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
+import SetupLink from '../protocols/SetupLink';
+import VariableChangeRow from '../protocols/VariableChangeRow';
 import Card from '../ui/Card';
-import ValueRow from '../ui/ValueRow';
 
-/** The loads before and after the cut that a tweak caused. */
-export default function LoadCutCard({ changes, units }) {
+/** The loads before and after a tweak's cut, with the set-up of each one that is still prescribed. */
+export default function LoadCutCard({ changes, protocolStates, profile, onOpenSetupGuide }) {
   return (
     <Card
       title={t('tweak.detail.loadCutTitle', { percent: TWEAK_REDUCTION_PERCENT })}
       subtitle={t('tweak.detail.loadCutSubtitle')}
     >
-      {changes.map(({ id, protocolId, from, to }) => (
-        <ValueRow
-          key={id}
-          label={formatProtocolName(protocolId)}
-          previousValue={formatWeight(from, units)}
-          value={formatWeight(to, units)}
-        />
+      {changes.map((change) => (
+        <View key={change.id}>
+          <VariableChangeRow
+            label={formatProtocolName(change.protocolId)}
+            change={change}
+            units={profile.units}
+          />
+          {change.to === protocolStates[change.protocolId].loadKg && (
+            <SetupLink
+              loadKg={change.to}
+              profile={profile}
+              color="accent"
+              onPress={() => onOpenSetupGuide(change.to)}
+            />
+          )}
+        </View>
       ))}
     </Card>
   );

@@ -1,14 +1,18 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACING } from '../../assets/theme/tokens';
 import { PAIN } from '../../domain/limits';
 import { REST_PAIN_THRESHOLD } from '../../domain/readiness';
 import { formatRelativeDate } from '../../utils/formatTime';
 import { t } from '../../utils/i18n';
+import { createThemedStyles } from '../../utils/theme';
 import LineChart from '../charts/LineChart';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 
 /** A tweak's pain log against the rest threshold. */
 export default function PainChartCard({ painLog, currentDate }) {
+  const styles = useStyles();
   const [selectedIndex, setSelectedIndex] = useState(null);
   const points = painLog.map(({ date, pain }) => ({ date, value: pain }));
   const describePoint = ({ date, value }) =>
@@ -29,7 +33,17 @@ export default function PainChartCard({ painLog, currentDate }) {
         onSelect={setSelectedIndex}
         describePoint={describePoint}
       />
-      <AppText variant="bodyBold">{describePoint(points.at(selectedIndex ?? -1))}</AppText>
+      <View style={styles.selection}>
+        <AppText variant="bodyBold">{describePoint(points.at(selectedIndex ?? -1))}</AppText>
+      </View>
     </Card>
   );
 }
+
+const useStyles = createThemedStyles((palette) => ({
+  selection: {
+    padding: SPACING.gap,
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.surfaceMuted,
+  },
+}));

@@ -3,6 +3,7 @@ import { getLatestPain } from '../../domain/tweaks';
 import { formatDate } from '../../utils/formatTime';
 import { formatTweakName } from '../../utils/formatTraining';
 import { t } from '../../utils/i18n';
+import AppText from '../ui/AppText';
 import Band from '../ui/Band';
 import TagList from '../ui/TagList';
 
@@ -29,9 +30,10 @@ function describeResolvedTweak(tweak, currentDate) {
   };
 }
 
-/** The heading of a tweak's page: its spot, status, duration and pain. */
+/** The heading of a tweak's page: its location, dates, duration and pain. */
 export default function TweakBand({ tweak, currentDate }) {
-  const describeTweak = tweak.status === 'active' ? describeActiveTweak : describeResolvedTweak;
+  const isActive = tweak.status === 'active';
+  const describeTweak = isActive ? describeActiveTweak : describeResolvedTweak;
   const { color, overline, labels } = describeTweak(tweak, currentDate);
   return (
     <Band
@@ -41,6 +43,11 @@ export default function TweakBand({ tweak, currentDate }) {
       titleVariant="title"
       drawing="tapedFinger"
     >
+      {!isActive && (
+        <AppText color="onBand">
+          {t('tweak.detail.started', { date: formatDate(tweak.startedOn, currentDate) })}
+        </AppText>
+      )}
       <TagList labels={labels} />
     </Band>
   );

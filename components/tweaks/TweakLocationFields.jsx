@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { NARROW_SCREEN_WIDTH } from '../../assets/theme/tokens';
 import { HANDS, TWEAK_LOCATIONS } from '../../domain/limits';
 import { t } from '../../utils/i18n';
@@ -36,9 +36,11 @@ export default function TweakLocationFields({ hand, finger, location, onChange }
           columnCount={fitsOneRow ? TWEAK_LOCATIONS.length : 3}
           textVariant="bodyBold"
         />
-        <AppText variant="caption" color="textSecondary" aria-live="polite">
-          {t(`tweak.locationHint.${location ?? 'none'}`)}
-        </AppText>
+        <View aria-live="polite">
+          <AppText variant="caption" color="textSecondary">
+            {t(`tweak.locationHint.${location ?? 'none'}`)}
+          </AppText>
+        </View>
       </Card>
     </>
   );

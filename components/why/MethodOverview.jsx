@@ -12,6 +12,7 @@ export default function MethodOverview({ topic, color, drawing, rules }) {
         color={color}
         overline={t('why.methodOverline')}
         title={t(`why.${topic}.title`)}
+        titleVariant="title"
         drawing={drawing}
       >
         <AppText color="onBand">{t(`why.${topic}.tagline`)}</AppText>

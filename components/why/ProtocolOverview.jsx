@@ -10,8 +10,8 @@ import Card from '../ui/Card';
 import ValueRow from '../ui/ValueRow';
 import SessionDiagram from './SessionDiagram';
 
-/** What a protocol trains, and the climber's loads as percentages of their `baseline`. */
-export default function ProtocolOverview({ baseline, protocolState, units }) {
+/** What a protocol trains, then the climber's loads against their `baseline` above the children. */
+export default function ProtocolOverview({ baseline, protocolState, units, children }) {
   const { protocolId, loadKg } = protocolState;
   const { bandColor, drawing } = PROTOCOL_THEMES[protocolId];
   const baselineTotalKg = calculateTotalLoad(baseline.maxAddedKg, baseline.bodyWeightKg);
@@ -48,6 +48,7 @@ export default function ProtocolOverview({ baseline, protocolState, units }) {
             value={formatWeight(loadKg, units)}
           />
         )}
+        {children}
       </Card>
     </>
   );

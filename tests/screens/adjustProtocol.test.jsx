@@ -39,12 +39,21 @@ test.each([
   },
 );
 
-test('a double tap on Save stores one manual change for each edited variable', async () => {
+test('a double tap on Save stores one change', async () => {
+  const context = await renderAdjustment();
+  await pressButton('Increase Total load');
+
+  await doublePressButton('Save changes');
+
+  expect((await readRecords(context)).ProgressionChange).toHaveLength(1);
+});
+
+test('Save stores a manual change for each edited variable', async () => {
   const context = await renderAdjustment();
   await pressButton('Increase Total load');
   await pressButton('Decrease Sets');
 
-  await doublePressButton('Save changes');
+  await pressButton('Save changes');
 
   expect((await readRecords(context)).ProgressionChange).toMatchObject([
     { variable: 'load', from: 50.5, to: 51, reason: 'manual' },
@@ -72,6 +81,15 @@ test.each([
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
+});
+
+test('the set-up sentence opens the guide for the entered load', async () => {
+  await renderAdjustment();
+  await enterText('Total load', '52');
+
+  await pressButton('Hang 18 kg on the pulley.');
+
+  expect(screen.getByRole('heading', { name: 'Hang 18 kg on the pulley.' })).toBeOnTheScreen();
 });
 
 test('one step in pounds is one stored step of 0.5 kg', async () => {

@@ -1,7 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { adjustProtocol } from '../../services/adjustments';
-import { advanceTime, launchApp, pressButton, renderApp } from '../helpers/renderApp';
+import {
+  advanceTime,
+  doublePressButton,
+  launchApp,
+  pressButton,
+  renderApp,
+} from '../helpers/renderApp';
 import { createTestContext, readRecords } from '../helpers/testContext';
 import { runTimerFor } from '../helpers/timerSteps';
 
@@ -36,13 +42,29 @@ describe('the list', () => {
     ]);
   });
 
-  test('starts a warm-up, which stores no session', async () => {
+  test('stores one session after a double tap on Start', async () => {
+    const context = await renderProtocols('training-day');
+
+    await doublePressButton('Start Capacity');
+    await runTimerFor(11);
+
+    expect((await readRecords(context)).Session).toHaveLength(1);
+  });
+
+  test('starts a warm-up', async () => {
+    await renderProtocols('training-day');
+
+    await pressButton('Warm up for Capacity');
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
+
+  test('stores no session for a warm-up', async () => {
     const context = await renderProtocols('training-day');
 
     await pressButton('Warm up for Capacity');
     await runTimerFor(11);
 
-    expect(screen.getByRole('timer')).toBeOnTheScreen();
     expect((await readRecords(context)).Session).toEqual([]);
   });
 
@@ -92,7 +114,7 @@ describe("a protocol's page", () => {
   test('counts consecutive holds', async () => {
     await renderMaxDetail('plateau');
 
-    expect(screen.getByText('Held for 4 sessions')).toBeOnTheScreen();
+    expect(screen.getByText('Same for 4 sessions')).toBeOnTheScreen();
   });
 
   test('says so when nothing has changed', async () => {

@@ -20,6 +20,10 @@ async function renderDetail({ scenario = 'power-day', storeLaterData, ...session
   return context;
 }
 
+function runCapacitySession(context) {
+  return runSession(context, { protocolId: 'capacity', rpe: 6 });
+}
+
 async function editRpe(rpe) {
   await pressButton('Edit session');
   await selectRpe(rpe);
@@ -50,7 +54,7 @@ describe('the record', () => {
     expect(screen.getByLabelText('Load: from 50.5 kg to 52.5 kg')).toBeOnTheScreen();
   });
 
-  test('explains a hold for want of a rating', async () => {
+  test('explains the hold of an unrated session', async () => {
     await renderDetail({ storeLaterData: logSampleTweak });
 
     expect(screen.getByText(/moved on before this session was rated/)).toBeOnTheScreen();
@@ -66,32 +70,35 @@ describe('the record', () => {
 });
 
 describe('an edit', () => {
-  test('of the latest RPE replaces its change and says so', async () => {
+  test('of the latest RPE replaces its change', async () => {
     await renderDetail({ rpe: 5 });
 
     await editRpe(10);
 
-    expect(screen.getByText(/next session was worked out again/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Load: from 50.5 kg to 48.5 kg')).toBeOnTheScreen();
   });
 
-  test('of an older RPE leaves the plan alone and says so', async () => {
-    const storeLaterData = (context) => runSession(context, { protocolId: 'capacity', rpe: 6 });
+  test.each([
+    ['another session', 52.5, runCapacitySession],
+    ['a tweak', 47.5, logSampleTweak],
+  ])('after %s leaves the load at %d kg', async (_, expectedLoadKg, storeLaterData) => {
     const context = await renderDetail({ rpe: 5, storeLaterData });
 
     await editRpe(10);
 
-    expect(screen.getByText(/Only your most recent session/)).toBeOnTheScreen();
-    expect((await readProtocolState(context, 'power')).loadKg).toBe(52.5);
+    expect((await readProtocolState(context, 'power')).loadKg).toBe(expectedLoadKg);
   });
 
-  test('after a tweak leaves the reduced load alone and says so', async () => {
-    const context = await renderDetail({ rpe: 5, storeLaterData: logSampleTweak });
+  test.each([
+    ['of the latest RPE', undefined, /next session was worked out again/],
+    ['after another session', runCapacitySession, /Only your most recent session/],
+    ['after a tweak', logSampleTweak, /has changed since the session/],
+  ])('%s states its effect on the plan', async (_, storeLaterData, expectedMessage) => {
+    await renderDetail({ rpe: 5, storeLaterData });
 
     await editRpe(10);
 
-    expect(screen.getByText(/has changed since the session/)).toBeOnTheScreen();
-    expect((await readProtocolState(context, 'power')).loadKg).toBe(47.5);
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('that left the plan alone is not given as the reason for the old change', async () => {

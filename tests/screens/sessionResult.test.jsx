@@ -55,6 +55,15 @@ describe('the explanation', () => {
     expect(screen.getByLabelText('Load: from 67.0 kg to 65.0 kg')).toBeOnTheScreen();
     expect(screen.getByText(/^You stopped after 2 of 5 sets/)).toBeOnTheScreen();
   });
+
+  test('covers an end after halfway', async () => {
+    await renderApp();
+    await abandonMaxSession(3);
+
+    await saveRpe(5);
+
+    expect(screen.getByText(/^You stopped after 3 of 5 sets. Only a finished/)).toBeOnTheScreen();
+  });
 });
 
 describe('the summary', () => {
@@ -69,6 +78,12 @@ describe('the summary', () => {
 
     expect(screen.getByLabelText('Reps: 6')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Hang time: 12 s')).toBeNull();
+  });
+
+  test('does not repeat the load of a hold among the unchanged variables', async () => {
+    await renderResult({ rpe: 8 });
+
+    expect(screen.queryByLabelText(/^Load: 50.5 kg total/)).toBeNull();
   });
 
   test('counts the session in the streak', async () => {
@@ -113,12 +128,19 @@ describe('Keep my previous numbers', () => {
     ]);
   });
 
-  test('replaces the change and its explanation on screen', async () => {
+  test('replaces the change on screen', async () => {
     await renderResult({ rpe: 5 });
 
     await pressButton('Keep my previous numbers');
 
     expect(screen.getByRole('heading', { name: 'Same again' })).toBeOnTheScreen();
+  });
+
+  test('replaces the explanation', async () => {
+    await renderResult({ rpe: 5 });
+
+    await pressButton('Keep my previous numbers');
+
     expect(screen.getByText('You kept your previous numbers.')).toBeOnTheScreen();
     expect(screen.queryByText(/a step harder/)).toBeNull();
   });
@@ -166,13 +188,39 @@ describe('the offer to use the actual load', () => {
   });
 });
 
-test('a tweak logged after an early end is included in the next load', async () => {
-  await renderApp();
-  await abandonMaxSession(2);
+describe('a tweak logged after an early end', () => {
+  async function logTweakAndReturn() {
+    await fillTweakForm(2);
+    await pressButton('Save tweak');
+    await pressButton('Back');
+  }
 
-  await fillTweakForm(2);
-  await pressButton('Save tweak');
-  await pressButton('Back');
+  test('is included in the next load', async () => {
+    await renderApp();
+    await abandonMaxSession(2);
 
-  expect(screen.getByLabelText('Load: from 67.0 kg to 58.5 kg')).toBeOnTheScreen();
+    await logTweakAndReturn();
+
+    expect(screen.getByLabelText('Load: from 67.0 kg to 58.5 kg')).toBeOnTheScreen();
+  });
+
+  test("is explained together with the session's own change", async () => {
+    await renderApp();
+    await abandonMaxSession(2);
+
+    await logTweakAndReturn();
+
+    expect(screen.getByText(/^You stopped after 2 of 5 sets/)).toBeOnTheScreen();
+    expect(screen.getByText(/^You logged a tweak/)).toBeOnTheScreen();
+  });
+
+  test('does not bring back the explanation of a reverted change', async () => {
+    await renderApp();
+    await abandonMaxSession(2);
+    await pressButton('Keep my previous numbers');
+
+    await logTweakAndReturn();
+
+    expect(screen.queryByText(/^You stopped after/)).toBeNull();
+  });
 });

@@ -112,7 +112,22 @@ describe('at the location of an active tweak', () => {
     expect((await readProtocolState(context, 'max')).loadKg).toBe(expectedLoadKg);
   });
 
-  test('a pain update adds the input to the tweak and keeps its warning signs', async () => {
+  test('a double tap on the pain update adds the note once', async () => {
+    const context = await renderApp({ scenario: 'active-tweak' });
+    await fillTweakForm(6);
+    await enterText('Note', 'Worse today');
+    await pressButton('Save tweak');
+
+    await doublePressButton('Update its pain');
+
+    expect((await readRecords(context)).Tweak).toMatchObject([{ note: 'Worse today' }]);
+  });
+
+  test.each([
+    ['stores the pain', { painLog: [{ pain: 6 }] }],
+    ['adds the note', { note: 'Worse today' }],
+    ['keeps the warning signs', { hasWarningSigns: true }],
+  ])('a pain update %s', async (_, expectedFields) => {
     const context = await renderApp({ scenario: 'warning-signs' });
     await fillTweakForm(6);
     await enterText('Note', 'Worse today');
@@ -120,8 +135,6 @@ describe('at the location of an active tweak', () => {
 
     await pressButton('Update its pain');
 
-    expect((await readRecords(context)).Tweak).toMatchObject([
-      { note: 'Worse today', hasWarningSigns: true, painLog: [{ pain: 6 }] },
-    ]);
+    expect((await readRecords(context)).Tweak).toMatchObject([expectedFields]);
   });
 });

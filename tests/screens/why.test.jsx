@@ -46,6 +46,12 @@ test("a protocol's page derives the climber's load from their baseline", async (
   expect(screen.getByLabelText('Now, 82%: 69.0 kg')).toBeOnTheScreen();
 });
 
+test("a protocol's page gives the set-up of its current load", async () => {
+  await renderWhy('Why Max Strength');
+
+  expect(screen.getByRole('button', { name: 'Hang 1 kg on the pulley.' })).toBeOnTheScreen();
+});
+
 test.each([
   ['done-today', 'Readiness today: 83'],
   ['training-day', 'Readiness today: No check-in yet'],

@@ -1,5 +1,6 @@
 import { pressButton, pressControl } from '../preview';
 import { longPressTimer, runTimerFor, runTimerToEnd } from '../timerSteps';
+import { saveTweak } from '../tweakSteps';
 
 const NUMBER_ANIMATION_MS = 700;
 const MID_SECOND_REST_SEC = 300;
@@ -49,6 +50,12 @@ async function rateSecondHardSession(page, rpe) {
   await saveRpe(page, rpe);
 }
 
+async function completeCapacitySession(page) {
+  await pressButton(page, 'Protocols');
+  await pressButton(page, 'Start Capacity');
+  await runTimerToEnd(page);
+}
+
 async function endSessionAfter(page, durationSec) {
   await pressButton(page, 'Start');
   await runTimerFor(page, durationSec);
@@ -90,6 +97,15 @@ export default [
     expectedText: 'Enter a value from 0 to 67.5.',
   },
   {
+    name: 'rpe-invalid-summary',
+    options: RPE_PENDING,
+    async prepareState(page) {
+      await enterActualResult(page, 'Removed weight', '80');
+      await pressButton(page, 'Close');
+    },
+    expectedText: 'Something here needs fixing',
+  },
+  {
     name: 'rpe-ended-late',
     options: TRAINING_DAY,
     prepareState: (page) => endSessionAfter(page, MID_THIRD_REST_SEC),
@@ -126,6 +142,17 @@ export default [
     expectedText: 'Did something hurt?',
   },
   {
+    name: 'result-after-tweak',
+    options: TRAINING_DAY,
+    async prepareState(page) {
+      await endSessionAfter(page, MID_SECOND_REST_SEC);
+      await saveTweak(page);
+      await pressButton(page, 'Done');
+      await waitForResult(page);
+    },
+    expectedText: 'Max Strength is paused',
+  },
+  {
     name: 'result-personal-best',
     options: { scenario: 'done-today' },
     prepareState: (page) => rateSecondHardSession(page, 8),
@@ -141,12 +168,31 @@ export default [
     name: 'result-longer-hangs',
     options: TRAINING_DAY,
     async prepareState(page) {
-      await pressButton(page, 'Protocols');
-      await pressButton(page, 'Start Capacity');
-      await runTimerToEnd(page);
+      await completeCapacitySession(page);
       await saveRpe(page, 3);
     },
     expectedText: 'Longer hangs',
+  },
+  {
+    name: 'result-two-changes',
+    options: TRAINING_DAY,
+    async prepareState(page) {
+      await completeCapacitySession(page);
+      await pressButton(page, /Change what you did/);
+      await pressButton(page, 'Increase Removed weight');
+      await pressButton(page, 'Done');
+      await saveRpe(page, 3);
+      await pressButton(page, 'Use 33.0 kg next time');
+      await page.getByText('New numbers').waitFor();
+      await waitForResult(page);
+    },
+    expectedText: 'New numbers',
+  },
+  {
+    name: 'session-detail-unrated',
+    options: RPE_PENDING,
+    prepareState: (page) => openSessionDetail(page, /^Power Endurance\./),
+    expectedText: 'Rate this session',
   },
   {
     name: 'session-detail',

@@ -1,17 +1,5 @@
 import { pressButton, pressControl } from '../preview';
-
-async function fillTweakForm(page) {
-  await pressButton(page, 'Log a tweak');
-  await pressControl(page, 'radio', 'Ring');
-  await pressControl(page, 'radio', 'A2');
-  await page.getByRole('textbox', { name: 'Pain' }).fill('5');
-  await pressControl(page, 'radio', 'Left hand');
-}
-
-async function saveTweak(page) {
-  await fillTweakForm(page);
-  await pressButton(page, 'Save tweak');
-}
+import { fillTweakForm, saveTweak } from '../tweakSteps';
 
 async function openTweak(page) {
   await pressButton(page, 'History');
@@ -22,7 +10,7 @@ async function openTweak(page) {
     .click();
 }
 
-function defineTweakActionState({ name, buttonName, expectedText }) {
+function createTweakActionState({ name, buttonName, expectedText }) {
   return {
     name,
     options: { scenario: 'active-tweak' },
@@ -40,6 +28,24 @@ export default [
     options: { scenario: 'training-day' },
     prepareState: (page) => pressButton(page, 'Log a tweak'),
     expectedText: 'Palm facing you',
+  },
+  {
+    name: 'tweak-entry-missing-location',
+    options: { scenario: 'training-day' },
+    async prepareState(page) {
+      await pressButton(page, 'Log a tweak');
+      await pressButton(page, 'Save tweak');
+    },
+    expectedText: 'Choose the finger and the spot first.',
+  },
+  {
+    name: 'tweak-entry-discard',
+    options: { scenario: 'training-day' },
+    async prepareState(page) {
+      await fillTweakForm(page);
+      await pressButton(page, 'Back');
+    },
+    expectedText: 'Leave without saving?',
   },
   {
     name: 'tweak-entry-filled',
@@ -99,17 +105,17 @@ export default [
     prepareState: openTweak,
     expectedText: 'Pain over time',
   },
-  defineTweakActionState({
+  createTweakActionState({
     name: 'tweak-resolve',
     buttonName: 'Mark as resolved',
     expectedText: 'Is the finger back to normal?',
   }),
-  defineTweakActionState({
+  createTweakActionState({
     name: 'tweak-delete',
     buttonName: 'Delete tweak',
     expectedText: 'Delete this tweak?',
   }),
-  defineTweakActionState({
+  createTweakActionState({
     name: 'tweak-edit',
     buttonName: 'Edit tweak',
     expectedText: 'Save tweak',
