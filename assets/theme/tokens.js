@@ -101,7 +101,9 @@ export const TEXT_STYLES = {
   numeral: { fontFamily: FONT_FAMILY.display, fontSize: 54, lineHeight: 62 },
   display: { fontFamily: FONT_FAMILY.display, fontSize: 38, lineHeight: 44 },
   title: { fontFamily: FONT_FAMILY.display, fontSize: 30, lineHeight: 35 },
-  heading: { fontFamily: FONT_FAMILY.display, fontSize: 24, lineHeight: 29 },
+  // The font's own line height: at this size Android 14 scales `lineHeight` much less than
+  // `fontSize`, which would clip descenders.
+  heading: { fontFamily: FONT_FAMILY.display, fontSize: 24, includeFontPadding: false },
   button: { fontFamily: FONT_FAMILY.extraBold, fontSize: 17, lineHeight: 23 },
   body: { fontFamily: FONT_FAMILY.medium, fontSize: 15, lineHeight: 21 },
   bodyBold: { fontFamily: FONT_FAMILY.extraBold, fontSize: 15, lineHeight: 21 },

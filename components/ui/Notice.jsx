@@ -37,8 +37,9 @@ export default function Notice({ tone = 'accent', icon = faCircleInfo, title, me
       </View>
     );
   }
+  const label = [title, message].filter(Boolean).join(title?.endsWith('.') ? ' ' : '. ');
   return (
-    <Touchable label={[title, message].filter(Boolean).join('. ')} onPress={onPress} style={style}>
+    <Touchable label={label} onPress={onPress} style={style}>
       {content}
       <Icon icon={faChevronRight} size={15} color={foreground} />
     </Touchable>

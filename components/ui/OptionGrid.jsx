@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS } from '../../assets/theme/tokens';
+import { MAX_FONT_SCALE, RADIUS } from '../../assets/theme/tokens';
 import { createThemedStyles } from '../../utils/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -41,6 +41,8 @@ export default function OptionGrid({
                 variant={textVariant}
                 color={isSelected ? 'onAccent' : 'textPrimary'}
                 align="center"
+                // A cell has a fixed width, so a larger label would break inside a word.
+                maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
               >
                 {option.label}
               </AppText>

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { usePalette } from '../../utils/theme';
 import IllustratedMessage from './IllustratedMessage';
@@ -18,13 +18,12 @@ export default function QueryFallback({ query }) {
     );
   }
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={palette.accent}
-      style={styles.spinner}
-    />
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.spinner}>
+      <ActivityIndicator aria-hidden size="large" color={palette.accent} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: 48 } });
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, justifyContent: 'center', padding: 48 },
+});

@@ -12,7 +12,6 @@ export default function WeightStepper({
   rangeKg,
   units,
   stepKg = getWeightStepKg({ weightStepKg: null, units }),
-  formatValue = formatDecimal,
 }) {
   return (
     <NumberStepper
@@ -25,7 +24,7 @@ export default function WeightStepper({
       step={convertFromKg(stepKg, units)}
       isInteger={false}
       unit={t(`unit.${units}`)}
-      formatValue={formatValue}
+      formatValue={formatDecimal}
     />
   );
 }
