@@ -58,15 +58,11 @@ export function holdProtocol(protocolState, cause) {
   };
 }
 
-function roundVariable(variable, value) {
-  return variable === 'load' ? roundLoad(value) : Math.round(value);
-}
-
 function stepVariable(protocolState, { variable, direction, bodyWeightKg, cause }) {
   const step =
     variable === 'load' ? calculateLoadStep(bodyWeightKg) : FIXED_VARIABLE_STEPS[variable];
   const steppedValue = getVariableValue(protocolState, variable) + direction * step;
-  const value = clampToRange(roundVariable(variable, steppedValue), VARIABLE_LIMITS[variable]);
+  const value = clampToRange(steppedValue, VARIABLE_LIMITS[variable]);
   return changeVariable(protocolState, { variable, value, cause });
 }
 
@@ -152,7 +148,7 @@ export function adjustVariable(protocolState, { variable, value, cause }) {
     throw new RangeError(`variable ${variable} is not adjustable for protocolId ${protocolId}`);
   }
   const limits = VARIABLE_LIMITS[variable];
-  const roundedValue = roundVariable(variable, value);
+  const roundedValue = variable === 'load' ? roundLoad(value) : Math.round(value);
   if (!isInRange(roundedValue, limits)) {
     throw new RangeError(
       `${variable} must be from ${limits.min} to ${limits.max}, received ${value}`,
