@@ -99,5 +99,6 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.surfaceMuted,
   },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingBottom: SPACING.compact },
-  footer: { gap: 4, paddingHorizontal: SPACING.page, paddingTop: SPACING.gap },
+  // This gap keeps a confirm button clear of the footer button that opened the sheet.
+  footer: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingTop: SPACING.gap },
 }));
