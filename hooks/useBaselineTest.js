@@ -17,7 +17,9 @@ export function useBaselineTest(storedDraft) {
   const navigation = useNavigation();
   const { clock } = useServiceContext();
   const trainingData = useTrainingData();
-  const saveAction = useWriteAction(saveBaselineDraft);
+  // Each has its own lock, so that a hang's pending write cannot drop the answer that follows it.
+  const hangWrite = useWriteAction(saveBaselineDraft);
+  const answerWrite = useWriteAction(saveBaselineDraft);
   const [draft, setDraft] = useState(() => storedDraft ?? createDraft(trainingData.baseline));
   const profile = { ...trainingData.profile, ...draft.profileChanges };
 
@@ -38,13 +40,13 @@ export function useBaselineTest(storedDraft) {
     /** Applies `changes` once they are stored. */
     saveDraft(changes) {
       const nextDraft = { ...draft, ...changes };
-      saveAction.execute(nextDraft, () => setDraft(nextDraft));
+      answerWrite.execute(nextDraft, () => setDraft(nextDraft));
     },
     /** Applies `changes` before they are stored, so that a failed write cannot lose the hang. */
     finishHang(changes) {
       const nextDraft = { ...draft, ...changes, lastHangEndMs: clock.getTimestampMs() };
       setDraft(nextDraft);
-      saveAction.execute(nextDraft);
+      hangWrite.execute(nextDraft);
     },
   };
 }

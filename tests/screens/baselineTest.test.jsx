@@ -6,6 +6,7 @@ import {
   openWarmUp,
   pressStepAction,
   renderFirstTest,
+  runHang,
   runRepeater,
 } from '../helpers/baselineSteps';
 import { enterText, pressButton, pressControl } from '../helpers/renderApp';
@@ -47,6 +48,20 @@ describe('before the attempts', () => {
 
     expect(screen.getByText('Attempt 1 of 5')).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['Start warm-up', { step: 'warmUpSetup' }],
+  ['Start hang', { step: 'attemptSetup', addedKg: 0 }],
+  ['Start the repeater', REPEATER_REST],
+])('the second tap of a double tap on %s leaves the timer running', async (buttonName, draft) => {
+  await renderFirstTest({ draft: { ...draft, lastHangEndMs: null } });
+
+  await pressButton(buttonName);
+  await tapTimer();
+
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'Paused' })).toBeNull();
 });
 
 describe('attempts', () => {
@@ -161,6 +176,20 @@ describe('attempts', () => {
 
     expect(screen.getByText('Next: Attempt 1')).toBeOnTheScreen();
     expect(screen.getByText('Hang 10.5 kg on the pulley.')).toBeOnTheScreen();
+  });
+
+  test('an answer counts while the write of its hang is pending', async () => {
+    const { sqlite } = await renderFirstTest();
+    await openFirstAttempt();
+    jest
+      .spyOn(await sqlite.openConnection(), 'runAsync')
+      .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 2_000)));
+    await runHang();
+
+    await pressStepAction('Held 10 s');
+    await runTimerFor(2);
+
+    expect(screen.getByLabelText('Attempt 1: 0 kg, Held')).toBeOnTheScreen();
   });
 
   test('a failed write keeps the typed load', async () => {
