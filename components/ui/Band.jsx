@@ -19,7 +19,8 @@ export default function Band({
   ...viewProps
 }) {
   const palette = usePalette();
-  const drawingWidth = useIsNarrowScreen() ? DRAWING_WIDTH.narrow : DRAWING_WIDTH.regular;
+  const isNarrowScreen = useIsNarrowScreen();
+  const drawingWidth = isNarrowScreen ? DRAWING_WIDTH.narrow : DRAWING_WIDTH.regular;
 
   return (
     <View style={[styles.band, { backgroundColor: palette[color] }, style]} {...viewProps}>
@@ -30,7 +31,7 @@ export default function Band({
               {overline}
             </AppText>
           )}
-          <AppText variant={titleVariant} color="onBand" role="heading">
+          <AppText variant={isNarrowScreen ? 'title' : titleVariant} color="onBand" role="heading">
             {title}
           </AppText>
         </View>
