@@ -1,4 +1,3 @@
-import { calculateSetup } from './equipment';
 import { clampToRange, isNoteValid, VARIABLE_LIMITS } from './limits';
 import { roundLoad } from './loads';
 import { calculateProgression } from './progression';
@@ -30,30 +29,18 @@ export function listStateDifferences(previousState, protocolState) {
 }
 
 /**
- * Returns the protocol load for `actualLoadKg`. It is rounded unless only the unrounded load gives
- * the set-up that was used: 0.5 kg is more than 1 lb, so rounded loads skip some whole pounds.
- */
-export function calculateAdoptedLoad(actualLoadKg, profile) {
-  const hasActualSetup = (loadKg) =>
-    !isDifferentFromSetup({ actualLoadKg, setupLoadKg: calculateSetup(loadKg, profile).totalKg });
-  const exactLoadKg = clampToRange(actualLoadKg, VARIABLE_LIMITS.load);
-  const roundedLoadKg = roundLoad(exactLoadKg);
-  return [roundedLoadKg, exactLoadKg].find(hasActualSetup) ?? roundedLoadKg;
-}
-
-/**
  * Returns the load to offer for the next session, or null, when the session's actual load differed
  * from its set-up. The offer never overrides a later decision about the load, and never raises the
  * load while a tweak is active or rest is recommended.
  */
 export function findActualLoadOffer(
-  { session, protocolState, laterChange, profile },
+  { session, protocolState, laterChange },
   { activeTweaks, restRecommendation },
 ) {
   if (!isDifferentFromSetup(session)) return null;
   if (laterChange !== null && laterChange.cause !== 'revert') return null;
 
-  const loadKg = calculateAdoptedLoad(session.actualLoadKg, profile);
+  const loadKg = roundLoad(clampToRange(session.actualLoadKg, VARIABLE_LIMITS.load));
   const canIncreaseLoad = activeTweaks.length === 0 && restRecommendation === null;
   if (loadKg > protocolState.loadKg && !canIncreaseLoad) return null;
   return loadKg === protocolState.loadKg ? null : loadKg;

@@ -1,34 +1,29 @@
-import { selectProfile } from '../database/profile';
 import { selectProtocolState } from '../database/protocolStates';
 import { selectSession, updateSession } from '../database/sessions';
-import { adjustVariable, changeVariable } from '../domain/progression';
-import { calculateAdoptedLoad } from '../domain/sessionReview';
+import { clampToRange, VARIABLE_LIMITS } from '../domain/limits';
+import { adjustVariable } from '../domain/progression';
 import { getCurrentTime } from './currentTime';
 import { applyProtocolUpdates, readSessionOutcome } from './steps/protocolUpdates';
 
-/** Stores `value` without rounding. Returns the changes: none when it equals the stored value. */
-async function applyExactValue(connection, { protocolId, variable, value, cause, time }) {
-  const protocolState = await selectProtocolState(connection, protocolId);
-  const update = changeVariable(protocolState, { variable, value, cause });
-  return update.change.from === value ? [] : applyProtocolUpdates(connection, [update], { time });
+async function applyAdjustments(connection, { protocolId, values, cause, time }) {
+  let protocolState = await selectProtocolState(connection, protocolId);
+  const updates = [];
+  for (const [variable, value] of Object.entries(values)) {
+    const update = adjustVariable(protocolState, { variable, value, cause });
+    if (update.change.from !== update.change.to) {
+      updates.push(update);
+      protocolState = update.protocolState;
+    }
+  }
+  return applyProtocolUpdates(connection, updates, { time });
 }
 
 /** `values` maps variables to new values, as in `{ load: 52.5, reps: 7 }`. Returns the changes. */
 export function adjustProtocol({ database, clock }, { protocolId, values }) {
-  return database.write(async (connection) => {
-    let protocolState = await selectProtocolState(connection, protocolId);
-    const updates = [];
-    for (const [variable, value] of Object.entries(values)) {
-      const update = adjustVariable(protocolState, { variable, value, cause: 'adjustment' });
-      const { from, to } = update.change;
-      // An adopted load can be unrounded, and passing it back unedited must not round it.
-      if (value !== from && to !== from) {
-        updates.push(update);
-        protocolState = update.protocolState;
-      }
-    }
-    return applyProtocolUpdates(connection, updates, { time: getCurrentTime(clock) });
-  });
+  const time = getCurrentTime(clock);
+  return database.write((connection) =>
+    applyAdjustments(connection, { protocolId, values, cause: 'adjustment', time }),
+  );
 }
 
 /** Restores the value that the session's progression changed, and clears its notice on Today. */
@@ -38,10 +33,9 @@ export function revertSessionChange({ database, clock }, { sessionId }) {
     const { change, canRevert } = await readSessionOutcome(connection, session);
     if (!canRevert) throw new RangeError(`sessionId ${sessionId} has no change to revert`);
     await updateSession(connection, { ...session, hasInterruptionNotice: false });
-    return applyExactValue(connection, {
+    return applyAdjustments(connection, {
       protocolId: session.protocolId,
-      variable: change.variable,
-      value: change.from,
+      values: { [change.variable]: change.from },
       cause: 'revert',
       time: getCurrentTime(clock),
     });
@@ -52,10 +46,9 @@ export function revertSessionChange({ database, clock }, { sessionId }) {
 export function adoptActualLoad({ database, clock }, { sessionId }) {
   return database.write(async (connection) => {
     const { protocolId, actualLoadKg } = await selectSession(connection, sessionId);
-    return applyExactValue(connection, {
+    return applyAdjustments(connection, {
       protocolId,
-      variable: 'load',
-      value: calculateAdoptedLoad(actualLoadKg, await selectProfile(connection)),
+      values: { load: clampToRange(actualLoadKg, VARIABLE_LIMITS.load) },
       cause: 'actualLoad',
       time: getCurrentTime(clock),
     });

@@ -1,4 +1,3 @@
-import { selectProfile } from '../database/profile';
 import { selectLatestChange } from '../database/progressionChanges';
 import { selectProtocolState } from '../database/protocolStates';
 import { selectLatestSession, selectSession } from '../database/sessions';
@@ -24,13 +23,12 @@ export function loadSessionReview({ database }, { sessionId }) {
   return database.read((connection) => readSessionReview(connection, sessionId));
 }
 
-/** Adds the current `profile` and `protocolState`, and the session's `newBests` to its review. */
+/** Adds the protocol's current `protocolState` and the session's `newBests` to its review. */
 export function loadSessionResult({ database }, { sessionId }) {
   return database.read(async (connection) => {
     const review = await readSessionReview(connection, sessionId);
     return {
       ...review,
-      profile: await selectProfile(connection),
       protocolState: await selectProtocolState(connection, review.session.protocolId),
       newBests: await readNewBests(connection, review.session),
     };

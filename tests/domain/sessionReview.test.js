@@ -1,7 +1,6 @@
 import { findActualLoadOffer } from '../../domain/sessionReview';
 import { buildProtocolState, buildSession, buildTweak } from '../helpers/builders';
 
-const PROFILE = { bodyWeightKg: 70, units: 'kg', assistMethod: 'pulley', weightStepKg: null };
 const ACTIVE_TWEAK = { activeTweaks: [buildTweak({ pain: 2 })] };
 const LOW_READINESS = { restRecommendation: { reason: 'readiness', tweak: null } };
 
@@ -26,7 +25,7 @@ describe('findActualLoadOffer for a set-up of 67 kg', () => {
     const session = buildSession(protocolState, { actualLoadKg });
 
     const loadKg = findActualLoadOffer(
-      { session, protocolState, laterChange, profile: PROFILE },
+      { session, protocolState, laterChange },
       { activeTweaks: [], restRecommendation: null, ...readiness },
     );
 

@@ -6,7 +6,6 @@ import { createTestContext, readRecords } from '../helpers/testContext';
 
 const ACTION_COUNT = 1000;
 const PARAMETER_FIELDS = ['loadKg', 'hangSec', 'restSec', 'reps', 'sets', 'setRestSec', 'edgeMm'];
-const COPIED_LOAD_CAUSES = ['actualLoad', 'revert', 'tweakRecovery'];
 const SESSION_ACTIONS = [
   'runRatedSession',
   'runSessionOnTarget',
@@ -70,11 +69,8 @@ describe.each([1, 2, 3, 4, 5])('random actions with seed %d', (seed) => {
     expect(values.filter((value) => !(value >= floor && value <= cap))).toEqual([]);
   });
 
-  test('round every calculated load to a multiple of 0.5 kg', () => {
-    const loadChanges = records.ProgressionChange.filter(
-      ({ variable, reason, cause }) =>
-        variable === 'load' && reason !== 'hold' && !COPIED_LOAD_CAUSES.includes(cause),
-    );
+  test('keep every load a multiple of 0.5 kg', () => {
+    const loadChanges = records.ProgressionChange.filter(({ variable }) => variable === 'load');
 
     expect(loadChanges.filter(({ to }) => to % 0.5 !== 0)).toEqual([]);
   });
