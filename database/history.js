@@ -37,8 +37,11 @@ export async function selectEntries(connection, kind, { startDate, endDate }) {
   return records.map((record) => ({ kind, date: record[dateColumn], record }));
 }
 
-/** Returns the changes that the sessions of a date range made. */
+/** Returns the changes that the sessions of a date range made, except reverted ones. */
 export function selectSessionChangesBetween(connection, { startDate, endDate }) {
-  const clause = 'WHERE sessionId IN (SELECT id FROM Session WHERE localDate BETWEEN ? AND ?)';
+  const clause = `WHERE sessionId IN (SELECT id FROM Session WHERE localDate BETWEEN ? AND ?)
+    AND (SELECT cause FROM ProgressionChange AS later
+      WHERE later.protocolId = ProgressionChange.protocolId AND later.id > ProgressionChange.id
+      ORDER BY later.id LIMIT 1) IS NOT 'revert'`;
   return selectRecords(connection, CHANGE_TABLE, clause, [startDate, endDate]);
 }

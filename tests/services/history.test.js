@@ -5,6 +5,7 @@ import {
   shiftContext,
 } from '../../dev/scenarios/actions';
 import { saveBaselineTest } from '../../services/baseline';
+import { revertSessionChange } from '../../services/adjustments';
 import { saveCheckIn } from '../../services/checkIns';
 import { HISTORY_FILTERS, loadHistoryPage } from '../../services/history';
 import { beginSession } from '../../services/sessions';
@@ -133,3 +134,12 @@ test.each(HISTORY_FILTERS)(
     expect(steps.filter((step) => /^SCAN|B-TREE FOR ORDER BY/.test(step))).toEqual([]);
   },
 );
+
+test('omits a change that the climber reverted', async () => {
+  const context = await createTestContext({ scenario: 'done-today' });
+  await revertSessionChange(context, { sessionId: 1 });
+
+  const { entries } = await loadHistoryPage(context, { filter: 'sessions' });
+
+  expect(entries[0]).toMatchObject({ kind: 'session', change: null });
+});
