@@ -3,7 +3,7 @@ export function getLayerStyles(palette, color) {
   const stroke = palette[color];
   return {
     grid: { stroke: palette.border },
-    period: { fill: palette.controlBorder, fillOpacity: 0.2 },
+    period: { fill: palette.controlBorder, fillOpacity: 0.26 },
     fill: { fill: stroke, fillOpacity: 0.14 },
     threshold: { stroke: palette.textSecondary, strokeWidth: 1.5, strokeDasharray: '5 4' },
     line: { fill: 'none', stroke, strokeWidth: 2.25, strokeLinejoin: 'round' },

@@ -76,9 +76,10 @@ function formatTweakStatus({ startedOn, resolvedOn }) {
 
 function describeTweak({ record: tweak }) {
   const pain = getLatestPain(tweak);
+  const isActive = tweak.status === 'active';
   return {
-    badge: { icon: faBandage, bandColor: 'bandTweak' },
-    iconColor: 'warning',
+    badge: { icon: faBandage, bandColor: isActive ? 'bandTweak' : 'bandNeutral' },
+    iconColor: isActive ? 'warning' : 'textSecondary',
     title: formatTweakName(tweak),
     summary: formatTweakStatus(tweak),
     figure: pain,

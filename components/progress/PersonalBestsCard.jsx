@@ -25,7 +25,7 @@ function describeBest({ kind, protocolId, edgeMm }) {
     return {
       badge,
       title: t('personalBest.volume'),
-      detail: t(`protocol.shortName.${protocolId}`),
+      detail: formatProtocolName(protocolId),
     };
   }
   const badge = PROTOCOL_THEMES[protocolId];

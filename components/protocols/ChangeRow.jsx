@@ -14,6 +14,8 @@ import Icon from '../ui/Icon';
 import IconBadge from '../ui/IconBadge';
 import Row from '../ui/Row';
 
+const CHEVRON_SIZE = 14;
+
 function getBadge({ from, to }) {
   if (from === to) return { icon: faEquals, tone: 'neutral' };
   return to > from ? { icon: faArrowUp, tone: 'success' } : { icon: faArrowDown, tone: 'warning' };
@@ -52,7 +54,9 @@ export default function ChangeRow({ change, units, currentDate, onPress }) {
           {cause}
         </AppText>
       </View>
-      {onPress && <Icon icon={faChevronRight} size={14} color="textSecondary" />}
+      <View style={styles.chevron}>
+        {onPress && <Icon icon={faChevronRight} size={CHEVRON_SIZE} color="textSecondary" />}
+      </View>
     </Card>
   );
 }
@@ -65,6 +69,7 @@ const styles = StyleSheet.create({
     padding: SPACING.gap,
   },
   text: { flex: 1 },
+  chevron: { width: CHEVRON_SIZE },
   header: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   headerText: { flexShrink: 1 },
 });

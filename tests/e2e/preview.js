@@ -31,6 +31,8 @@ export async function openState(page, { options, prepareState, expectedText }) {
   await prepareState?.(page);
   await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
   await page.evaluate(() => {
+    // A phone draws no focus ring.
+    document.activeElement.blur();
     const isFinite = (animation) => animation.effect.getTiming().iterations !== Infinity;
     document
       .getAnimations()
