@@ -24,7 +24,7 @@ import { t } from '../utils/i18n';
 import { useShowToast } from '../utils/toast';
 
 function TweakPage({ navigation, tweak, changes }) {
-  const { currentDate, profile, protocolStates } = useTrainingData();
+  const { currentDate, profile, protocolStates, restRecommendation } = useTrainingData();
   const showToast = useShowToast();
   const [pain, setPain] = useState(getLatestPain(tweak));
   const [activeSheet, setActiveSheet] = useState(null);
@@ -76,6 +76,8 @@ function TweakPage({ navigation, tweak, changes }) {
   const loadCutCard = changes.length > 0 && (
     <LoadCutCard
       changes={changes}
+      // An instruction to hang must not follow the advice to rest.
+      hasSetup={isActive && restRecommendation === null}
       protocolStates={protocolStates}
       profile={profile}
       onOpenSetupGuide={(loadKg) => navigation.navigate('SetupGuide', { loadKg })}

@@ -3,6 +3,7 @@ import { calculateAddedLoad } from '../../domain/loads';
 import { formatProtocolName } from '../../utils/formatTraining';
 import { formatAddedLoad } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
+import { useIsNarrowScreen } from '../../utils/theme';
 import SetupLink from '../protocols/SetupLink';
 import AppText from '../ui/AppText';
 import Band from '../ui/Band';
@@ -17,6 +18,7 @@ function formatHeadline(differences) {
 
 /** The `differences` between a session and the next one, which `protocolState` describes. */
 export default function ResultBand({ protocolState, differences, profile, onOpenSetupGuide }) {
+  const isNarrowScreen = useIsNarrowScreen();
   const { protocolId, loadKg } = protocolState;
   const { bodyWeightKg, units } = profile;
   const { bandColor, drawing } = PROTOCOL_THEMES[protocolId];
@@ -30,6 +32,7 @@ export default function ResultBand({ protocolState, differences, profile, onOpen
       color={bandColor}
       overline={formatProtocolName(protocolId)}
       title={formatHeadline(differences)}
+      titleVariant={isNarrowScreen ? 'title' : 'display'}
       drawing={figures.every(({ from, to }) => to > from) ? 'chart' : drawing}
     >
       {/* The load is listed first and shown last, next to the sentences about it. */}

@@ -1,4 +1,3 @@
-import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { getVariableValue } from '../../domain/protocols';
 import { formatChangeCause, formatSessionOutcome } from '../../utils/formatSessionOutcome';
 import { t } from '../../utils/i18n';
@@ -30,7 +29,6 @@ export default function ResultExplanation({ result, isReverting, onRevert }) {
         <Button
           label={t('common.keepPreviousNumbers')}
           variant="secondary"
-          icon={faRotateLeft}
           isBusy={isReverting}
           onPress={onRevert}
         />

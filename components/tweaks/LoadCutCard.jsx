@@ -6,8 +6,14 @@ import SetupLink from '../protocols/SetupLink';
 import VariableChangeRow from '../protocols/VariableChangeRow';
 import Card from '../ui/Card';
 
-/** The loads before and after a tweak's cut, with the set-up of each one that is still prescribed. */
-export default function LoadCutCard({ changes, protocolStates, profile, onOpenSetupGuide }) {
+/** The loads before and after a tweak's cut. `hasSetup` adds the set-up of those still in use. */
+export default function LoadCutCard({
+  changes,
+  hasSetup,
+  protocolStates,
+  profile,
+  onOpenSetupGuide,
+}) {
   return (
     <Card
       title={t('tweak.detail.loadCutTitle', { percent: TWEAK_REDUCTION_PERCENT })}
@@ -20,7 +26,7 @@ export default function LoadCutCard({ changes, protocolStates, profile, onOpenSe
             change={change}
             units={profile.units}
           />
-          {change.to === protocolStates[change.protocolId].loadKg && (
+          {hasSetup && change.to === protocolStates[change.protocolId].loadKg && (
             <SetupLink
               loadKg={change.to}
               profile={profile}

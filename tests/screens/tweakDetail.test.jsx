@@ -8,7 +8,7 @@ import {
   renderApp,
 } from '../helpers/renderApp';
 import { failWrites, readRecords } from '../helpers/testContext';
-import { openTweakFromToday } from '../helpers/tweakSteps';
+import { fillTweakForm, openTweakFromToday } from '../helpers/tweakSteps';
 
 async function renderTweak(scenario = 'active-tweak') {
   const context = await renderApp({ scenario });
@@ -90,9 +90,18 @@ test('a resolved tweak shows its start date', async () => {
 });
 
 test('a reduced load carries its set-up sentence', async () => {
-  await renderTweak();
+  await renderApp();
+  await fillTweakForm(2);
+
+  await pressButton('Save tweak');
 
   expect(screen.getByRole('button', { name: 'Hang 40 kg on the pulley.' })).toBeOnTheScreen();
+});
+
+test('no set-up sentence is shown while rest is recommended', async () => {
+  await renderTweak('warning-signs');
+
+  expect(screen.queryByRole('button', { name: /on the pulley/ })).toBeNull();
 });
 
 test('a reduced load that has changed since has no set-up sentence', async () => {
