@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -6,6 +6,8 @@ import { usePalette } from '../../utils/theme';
 import LongPressProgress from './LongPressProgress';
 
 const LONG_PRESS_MS = 1200;
+// The second tap of a double tap on Start lands on this surface, so taps count after this delay.
+const TAP_ENABLE_DELAY_MS = 700;
 // A tired finger slides, so a press tolerates this much movement. More to the left is a swipe.
 const MAX_PRESS_DISTANCE = 48;
 
@@ -16,7 +18,7 @@ const LONG_PRESS_TIMING = {
   reduceMotion: ReduceMotion.Never,
 };
 
-function createGesture({ onTap, onLongPress, onSwipeLeft, longPressProgress }) {
+function createGesture({ onTap, onLongPress, onSwipeLeft, longPressProgress, isTapEnabled }) {
   const swipeGesture = Gesture.Pan()
     .withTestId('timer-swipe')
     .runOnJS(true)
@@ -35,7 +37,9 @@ function createGesture({ onTap, onLongPress, onSwipeLeft, longPressProgress }) {
     .runOnJS(true)
     .maxDuration(LONG_PRESS_MS)
     .maxDistance(MAX_PRESS_DISTANCE)
-    .onStart(() => onTap?.());
+    .onStart(() => {
+      if (isTapEnabled.get()) onTap();
+    });
   return Gesture.Race(swipeGesture, Gesture.Exclusive(longPressGesture, tapGesture));
 }
 
@@ -46,9 +50,15 @@ function createGesture({ onTap, onLongPress, onSwipeLeft, longPressProgress }) {
 export default function TimerSurface({ color, labels, onTap, onLongPress, onSwipeLeft, children }) {
   const palette = usePalette();
   const longPressProgress = useSharedValue(0);
+  const isTapEnabled = useSharedValue(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => isTapEnabled.set(true), TAP_ENABLE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isTapEnabled]);
+
   const gesture = useMemo(
-    () => createGesture({ onTap, onLongPress, onSwipeLeft, longPressProgress }),
-    [onTap, onLongPress, onSwipeLeft, longPressProgress],
+    () => createGesture({ onTap, onLongPress, onSwipeLeft, longPressProgress, isTapEnabled }),
+    [onTap, onLongPress, onSwipeLeft, longPressProgress, isTapEnabled],
   );
 
   const handlersByActionName = { activate: onTap, skip: onSwipeLeft, end: onLongPress };
@@ -67,7 +77,7 @@ export default function TimerSurface({ color, labels, onTap, onLongPress, onSwip
           aria-label={labels.tap}
           accessibilityActions={accessibilityActions}
           onAccessibilityAction={({ nativeEvent }) =>
-            handlersByActionName[nativeEvent.actionName]?.()
+            handlersByActionName[nativeEvent.actionName]()
           }
           // VoiceOver's double tap sends this event instead of the 'activate' action.
           onAccessibilityTap={onTap}

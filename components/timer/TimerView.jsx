@@ -57,8 +57,6 @@ export default function TimerView({
   const { status, isPaused, phase, segmentIndex, actions } = timer;
   const { colors, title: currentTitle } = selectAppearance(timer, title);
   const currentTapAction = isPaused ? 'resume' : tapAction;
-  // The second tap of a double tap on Start lands here, so taps count from the first tick on.
-  const isTapIgnored = status === 'running' && timer.elapsedMs === 0;
 
   const announcePhase = useEffectEvent(() => {
     const timeLeft = t('timer.secondsLeft', { count: timer.remainingSec });
@@ -83,7 +81,7 @@ export default function TimerView({
       <TimerSurface
         color={colors.background}
         labels={gestureLabels}
-        onTap={isTapIgnored ? undefined : actions[currentTapAction]}
+        onTap={actions[currentTapAction]}
         onLongPress={actions.stop}
         onSwipeLeft={actions.skipSegment}
       >
