@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PROTOCOL_THEMES } from '../../assets/theme/protocolThemes';
 import { RADIUS, TARGET_SIZE } from '../../assets/theme/tokens';
 import { PROTOCOL_IDS } from '../../domain/protocols';
@@ -8,6 +8,9 @@ import { usePalette } from '../../utils/theme';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import SegmentedControl from '../ui/SegmentedControl';
+
+// Below this screen width, the day and its four options do not fit side by side.
+const MIN_ROW_LAYOUT_WIDTH = 320;
 
 function listOptions(weekdayName) {
   const createOption = (value, label, choice) => ({
@@ -30,11 +33,13 @@ function listOptions(weekdayName) {
 /** Selects the protocol of one weekday. A null `protocolId` is a day off. */
 export default function WeekdayRow({ weekday, protocolId, onChange }) {
   const palette = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const isRowLayout = width / fontScale >= MIN_ROW_LAYOUT_WIDTH;
   const theme = PROTOCOL_THEMES[protocolId];
   const weekdayName = t(`date.weekday.${weekday}`);
 
   return (
-    <View style={styles.row}>
+    <View style={isRowLayout ? styles.row : styles.column}>
       <View
         aria-hidden
         style={[styles.day, theme && { backgroundColor: palette[theme.bandColor] }]}
@@ -49,14 +54,15 @@ export default function WeekdayRow({ weekday, protocolId, onChange }) {
         options={listOptions(weekdayName)}
         value={protocolId}
         onChange={onChange}
-        style={styles.control}
+        style={isRowLayout ? styles.rowControl : styles.columnControl}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexDirection: 'row', gap: 6 },
+  column: { alignItems: 'flex-start', gap: 6 },
   day: {
     minWidth: TARGET_SIZE.minimum,
     alignItems: 'center',
@@ -64,5 +70,6 @@ const styles = StyleSheet.create({
     padding: 4,
     borderRadius: RADIUS.control,
   },
-  control: { flexGrow: 1, maxWidth: '100%' },
+  rowControl: { flex: 1 },
+  columnControl: { alignSelf: 'stretch' },
 });

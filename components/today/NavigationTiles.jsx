@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '40%',
     paddingVertical: 10,
-    paddingLeft: 14,
+    paddingLeft: SPACING.gap,
     borderRadius: RADIUS.card,
   },
   drawing: { alignSelf: 'flex-end', marginRight: 10 },

@@ -18,8 +18,6 @@ import Row from '../ui/Row';
 import TagList from '../ui/TagList';
 import LoadFigure from './LoadFigure';
 
-const DRAWING_WIDTH = { narrow: 56, regular: 80 };
-
 function formatOverline({ proposal, protocolState, currentDate }) {
   const duration = formatDuration(calculateDurationSec(buildTimeline(protocolState)));
   if (proposal.isSubstitute) return t('today.session.lighter', { duration });
@@ -32,11 +30,6 @@ function formatDayOffAdvice({ protocolId, isSubstitute }, calendar) {
   if (calendar.testDate === calendar.currentDate) return t('today.session.tested');
   const needsRecovery = isHardProtocol(protocolId) && isWithinHardRecovery(calendar);
   return t(needsRecovery ? 'today.session.recovering' : 'today.session.dayOff');
-}
-
-function formatSwitchLabel({ protocolId, isSubstitute }) {
-  const name = formatProtocolName(protocolId);
-  return t(isSubstitute ? 'today.session.showLighter' : 'today.session.showPlanned', { name });
 }
 
 /**
@@ -54,7 +47,7 @@ export default function SessionCard({
   const { protocolStates, profile, currentDate, dailyPlan, calendar } = trainingData;
   const protocolState = protocolStates[proposal.protocolId];
   const { protocolId, loadKg } = protocolState;
-  const drawingWidth = useIsNarrowScreen() ? DRAWING_WIDTH.narrow : DRAWING_WIDTH.regular;
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <Band
@@ -65,7 +58,7 @@ export default function SessionCard({
     >
       <Row style={styles.load}>
         <LoadFigure loadKg={loadKg} profile={profile} />
-        <LineArt drawing={PROTOCOL_THEMES[protocolId].drawing} width={drawingWidth} />
+        {!isNarrowScreen && <LineArt drawing={PROTOCOL_THEMES[protocolId].drawing} width={80} />}
       </Row>
       <SetupLink loadKg={loadKg} profile={profile} onPress={() => onOpenSetupGuide(loadKg)} />
       <TagList labels={formatParameterLabels(protocolState)} />
@@ -77,7 +70,7 @@ export default function SessionCard({
       {children}
       {alternative && (
         <Button
-          label={formatSwitchLabel(alternative)}
+          label={t('today.session.switch', { name: formatProtocolName(alternative.protocolId) })}
           variant="onBandText"
           icon={faRightLeft}
           onPress={onSelectAlternative}

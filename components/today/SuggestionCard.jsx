@@ -9,6 +9,7 @@ import { formatVisibleProtocolName } from '../../utils/formatDailyPlan';
 import { formatProtocolName } from '../../utils/formatTraining';
 import { formatTotalLoad } from '../../utils/formatWeight';
 import { t } from '../../utils/i18n';
+import { useIsNarrowScreen } from '../../utils/theme';
 import VariableChangeRow from '../protocols/VariableChangeRow';
 import AppText from '../ui/AppText';
 import PromptCard from '../ui/PromptCard';
@@ -43,12 +44,14 @@ export default function SuggestionCard({ trainingData, onAccept, onDismiss }) {
   const { suggestion, baseline, protocolStates, restRecommendation, profile } = trainingData;
   const { kind, percent, updates } = suggestion;
   const { units } = profile;
+  const isNarrowScreen = useIsNarrowScreen();
   const baselineTotalKg = calculateTotalLoad(baseline.maxAddedKg, baseline.bodyWeightKg);
 
   function formatUpdateLabel({ protocolId }) {
-    return kind === 'layoff'
-      ? formatVisibleProtocolName(protocolId, restRecommendation)
-      : undefined;
+    if (kind !== 'layoff') return undefined;
+    // The full name of this protocol does not fit beside its two loads.
+    if (isNarrowScreen && protocolId === 'power') return t('protocol.shortName.power');
+    return formatVisibleProtocolName(protocolId, restRecommendation);
   }
 
   return (

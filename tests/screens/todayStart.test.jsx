@@ -36,6 +36,26 @@ test('a double tap on Start begins one session', async () => {
   ]);
 });
 
+test.each([
+  ['Train anyway', 'low-readiness', 'Train lighter anyway'],
+  ['Start anyway', 'new-plan', 'Start'],
+])('a double tap on "%s" begins one session', async (confirmLabel, scenario, buttonName) => {
+  const context = await renderApp({ scenario });
+  await pressButton(buttonName);
+
+  await doublePressButton(confirmLabel);
+
+  expect(await readSessionsAtFirstHang(context)).toHaveLength(1);
+});
+
+test('a double tap on Warm up runs one timer', async () => {
+  const { keepAwake } = await renderApp();
+
+  await doublePressButton('Warm up');
+
+  expect(keepAwake.activate).toHaveBeenCalledTimes(1);
+});
+
 test('Warm up opens the warm-up', async () => {
   await renderApp();
 
@@ -81,7 +101,7 @@ describe('with sore fingers', () => {
   test('one tap switches to the planned session', async () => {
     await renderApp({ scenario: 'sore-fingers' });
 
-    await pressButton('Switch to Max Strength, as planned');
+    await pressButton('Switch to Max Strength');
 
     expect(screen.getByRole('heading', { name: 'Max Strength' })).toBeOnTheScreen();
   });
