@@ -1,4 +1,5 @@
 import {
+  longPressTimer,
   runTimerFor,
   runTimerToEnd,
   spendTimeInBackground,
@@ -52,6 +53,18 @@ export default [
     expectedText: 'Paused',
   },
   {
+    name: 'timer-paused-in-prepare',
+    options: MAX_STRENGTH,
+    prepareState: createTimerSteps('Start', 2, tapTimer),
+    expectedText: 'Paused',
+  },
+  {
+    name: 'timer-max-rest',
+    options: MAX_STRENGTH,
+    prepareState: createTimerSteps('Start', 30),
+    expectedText: 'Next: one hang of 10 s',
+  },
+  {
     name: 'timer-unconfirmed-hangs',
     options: MAX_STRENGTH,
     prepareState: createTimerSteps('Start', 30, (page) => spendTimeInBackground(page, 400)),
@@ -80,6 +93,18 @@ export default [
     options: MAX_STRENGTH,
     prepareState: createTimerSteps('Warm up', 222),
     expectedText: 'on the pulley',
+  },
+  {
+    name: 'warm-up-hang',
+    options: MAX_STRENGTH,
+    prepareState: createTimerSteps('Warm up', 160),
+    expectedText: 'Hang 1 of 4',
+  },
+  {
+    name: 'warm-up-skipped',
+    options: { scenario: 'extreme-values' },
+    prepareState: createTimerSteps('Warm up', 2, longPressTimer),
+    expectedText: 'Warm-up skipped',
   },
   {
     name: 'warm-up-done',

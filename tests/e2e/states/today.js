@@ -39,6 +39,7 @@ const SCENARIO_STATES = [
   ['today-suggestion-recovery', 'resolved-tweak', 'Build back up'],
   ['today-suggestion-retest', 'retest-due', 'Time to retest'],
   ['today-suggestion-plateau', 'plateau', 'Break the plateau'],
+  ['today-suggestion-deload', 'strained-plateau', 'Step back to rebuild'],
 ];
 
 export default [
@@ -71,6 +72,12 @@ export default [
       await pressButton(page, 'Move to Tue 12 Jan');
     },
     expectedText: 'Hard days close together',
+  },
+  {
+    name: 'today-sore-fingers-switched',
+    options: { scenario: 'sore-fingers' },
+    prepareState: (page) => pressButton(page, 'Switch to Max Strength'),
+    expectedText: 'Switch to Capacity',
   },
   {
     name: 'today-sheet-hard-day',
@@ -122,6 +129,24 @@ export default [
     expectedText: 'Choose a number',
   },
   {
+    name: 'check-in-discard',
+    options: { scenario: 'training-day' },
+    async prepareState(page) {
+      await fillCheckIn(page);
+      await pressButton(page, 'Back');
+    },
+    expectedText: 'Leave without saving?',
+  },
+  {
+    name: 'check-in-save-failed',
+    options: { scenario: 'training-day', databaseFault: 'write' },
+    async prepareState(page) {
+      await fillCheckIn(page);
+      await pressButton(page, 'Save check-in');
+    },
+    expectedText: 'could not be saved',
+  },
+  {
     name: 'check-in-detail',
     options: { scenario: 'low-readiness' },
     prepareState: openCheckInDetail,
@@ -134,7 +159,7 @@ export default [
       await openCheckInDetail(page);
       await pressButton(page, 'Delete check-in');
     },
-    expectedText: 'Delete this check-in?',
+    expectedText: 'Delete check-in?',
   },
   {
     name: 'schedule-week',
@@ -150,6 +175,24 @@ export default [
       await pressControl(page, 'radio', 'Thursday: Max Strength');
     },
     expectedText: 'are both hard',
+  },
+  {
+    name: 'schedule-paused',
+    options: { scenario: 'low-readiness' },
+    prepareState: openSchedule,
+    expectedText: 'Paused while rest is recommended',
+  },
+  {
+    name: 'schedule-no-free-day',
+    options: { scenario: 'training-day' },
+    async prepareState(page) {
+      await openSchedule(page);
+      await pressControl(page, 'radio', 'Tuesday: Capacity');
+      await pressControl(page, 'radio', 'Thursday: Capacity');
+      await pressButton(page, 'Save week');
+      await pressButton(page, 'Max Strength, Today');
+    },
+    expectedText: 'There is no free day',
   },
   {
     name: 'schedule-last-day',
