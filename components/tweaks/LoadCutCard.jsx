@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { TWEAK_REDUCTION_PERCENT } from '../../domain/progression';
-import { formatProtocolName } from '../../utils/formatTraining';
 import { t } from '../../utils/i18n';
+import { useIsNarrowScreen } from '../../utils/theme';
 import SetupLink from '../protocols/SetupLink';
 import VariableChangeRow from '../protocols/VariableChangeRow';
 import Card from '../ui/Card';
@@ -14,6 +14,7 @@ export default function LoadCutCard({
   profile,
   onOpenSetupGuide,
 }) {
+  const nameKey = useIsNarrowScreen() ? 'shortName' : 'name';
   return (
     <Card
       title={t('tweak.detail.loadCutTitle', { percent: TWEAK_REDUCTION_PERCENT })}
@@ -22,7 +23,7 @@ export default function LoadCutCard({
       {changes.map((change) => (
         <View key={change.id}>
           <VariableChangeRow
-            label={formatProtocolName(change.protocolId)}
+            label={t(`protocol.${nameKey}.${change.protocolId}`)}
             change={change}
             units={profile.units}
           />

@@ -3,7 +3,7 @@ import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../assets/theme/tokens';
 import { t } from '../../utils/i18n';
-import { createThemedStyles } from '../../utils/theme';
+import { createThemedStyles, useIsNarrowScreen } from '../../utils/theme';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
@@ -12,13 +12,16 @@ import Touchable from '../ui/Touchable';
 /** The reference of a study. It is a link when the study has a DOI. */
 export default function Citation({ study, onOpenDoi }) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const { id, doi } = study;
   const authors = t(`study.${id}.authors`);
   const source = t(`study.${id}.source`);
 
   const content = (
     <Row style={[styles.citation, doi !== null && styles.link]}>
-      <Icon icon={faBookOpen} size={20} color={doi === null ? 'textSecondary' : 'accent'} />
+      {!isNarrowScreen && (
+        <Icon icon={faBookOpen} size={20} color={doi === null ? 'textSecondary' : 'accent'} />
+      )}
       <View style={styles.text}>
         <AppText variant="captionBold">{authors}</AppText>
         <AppText variant="caption">{source}</AppText>

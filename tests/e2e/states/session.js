@@ -179,10 +179,10 @@ export default [
     async prepareState(page) {
       await completeCapacitySession(page);
       await pressButton(page, /Change what you did/);
-      await pressButton(page, 'Increase Removed weight');
+      await pressButton(page, 'Decrease Removed weight');
       await pressButton(page, 'Done');
       await saveRpe(page, 3);
-      await pressButton(page, 'Use 33.0 kg next time');
+      await pressButton(page, 'Use 34.0 kg next time');
       await page.getByText('New numbers').waitFor();
       await waitForResult(page);
     },
