@@ -2,6 +2,7 @@ import { faBandage } from '@fortawesome/free-solid-svg-icons/faBandage';
 import { faFire } from '@fortawesome/free-solid-svg-icons/faFire';
 import { faTrophy } from '@fortawesome/free-solid-svg-icons/faTrophy';
 import { faWeightHanging } from '@fortawesome/free-solid-svg-icons/faWeightHanging';
+import { useRef } from 'react';
 import NextStepCard from '../components/protocols/NextStepCard';
 import ParameterRows from '../components/protocols/ParameterRows';
 import PausedNotice from '../components/protocols/PausedNotice';
@@ -37,6 +38,14 @@ export default function SessionResultScreen({ navigation, route }) {
   const query = useScreenQuery(loadSessionResult, { sessionId });
   const revertAction = useWriteAction(revertSessionChange, { isSingleUse: true });
   const adoptAction = useWriteAction(adoptActualLoad, { isSingleUse: true });
+  const scrollRef = useRef(null);
+
+  function adoptLoad() {
+    // The new load appears in the band, which can be scrolled out of view.
+    adoptAction.execute({ sessionId }, () =>
+      scrollRef.current?.scrollTo({ y: 0, animated: false }),
+    );
+  }
 
   function renderResult(result) {
     const { session, protocolState, laterChange, newBests } = result;
@@ -91,7 +100,7 @@ export default function SessionResultScreen({ navigation, route }) {
             acceptLabel={t('sessionResult.actualLoad.accept', {
               weight: formatWeight(offeredLoadKg, profile.units),
             })}
-            onAccept={() => adoptAction.execute({ sessionId })}
+            onAccept={adoptLoad}
           />
         )}
         <SessionStats

@@ -34,7 +34,6 @@ export default function TweakLocationFields({ hand, finger, location, onChange }
           selectedValues={[location]}
           onSelect={(value) => onChange({ location: value })}
           columnCount={fitsOneRow ? TWEAK_LOCATIONS.length : 3}
-          textVariant="bodyBold"
         />
         <View aria-live="polite">
           <AppText variant="caption" color="textSecondary">

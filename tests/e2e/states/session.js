@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { pressButton, pressControl } from '../preview';
 import { longPressTimer, runTimerFor, runTimerToEnd } from '../timerSteps';
 import { saveTweak } from '../tweakSteps';
@@ -183,7 +184,7 @@ export default [
       await pressButton(page, 'Done');
       await saveRpe(page, 3);
       await pressButton(page, 'Use 34.0 kg next time');
-      await page.getByText('New numbers').waitFor();
+      await expect(page.getByText('New numbers')).toBeInViewport();
       await waitForResult(page);
     },
     expectedText: 'New numbers',
