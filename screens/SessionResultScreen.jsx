@@ -3,6 +3,7 @@ import { faFire } from '@fortawesome/free-solid-svg-icons/faFire';
 import { faTrophy } from '@fortawesome/free-solid-svg-icons/faTrophy';
 import { faWeightHanging } from '@fortawesome/free-solid-svg-icons/faWeightHanging';
 import { useRef } from 'react';
+import { View } from 'react-native';
 import NextStepCard from '../components/protocols/NextStepCard';
 import ParameterRows from '../components/protocols/ParameterRows';
 import PausedNotice from '../components/protocols/PausedNotice';
@@ -39,12 +40,11 @@ export default function SessionResultScreen({ navigation, route }) {
   const revertAction = useWriteAction(revertSessionChange, { isSingleUse: true });
   const adoptAction = useWriteAction(adoptActualLoad, { isSingleUse: true });
   const scrollRef = useRef(null);
+  const bandRef = useRef(null);
 
   function adoptLoad() {
     // The new load appears in the band, which can be scrolled out of view.
-    adoptAction.execute({ sessionId }, () =>
-      scrollRef.current?.scrollTo({ y: 0, animated: false }),
-    );
+    adoptAction.execute({ sessionId }, () => scrollRef.current?.revealView(bandRef.current));
   }
 
   function renderResult(result) {
@@ -55,14 +55,16 @@ export default function SessionResultScreen({ navigation, route }) {
     const offeredLoadKg = findActualLoadOffer(result, { activeTweaks, restRecommendation });
     return (
       <>
-        <ResultBand
-          protocolState={protocolState}
-          differences={differences}
-          profile={profile}
-          onOpenSetupGuide={() =>
-            navigation.navigate('SetupGuide', { loadKg: protocolState.loadKg })
-          }
-        />
+        <View ref={bandRef} collapsable={false}>
+          <ResultBand
+            protocolState={protocolState}
+            differences={differences}
+            profile={profile}
+            onOpenSetupGuide={() =>
+              navigation.navigate('SetupGuide', { loadKg: protocolState.loadKg })
+            }
+          />
+        </View>
         {isProtocolHidden(session.protocolId, restRecommendation) && (
           <PausedNotice tone="warning" restRecommendation={restRecommendation} />
         )}
@@ -122,6 +124,7 @@ export default function SessionResultScreen({ navigation, route }) {
   return (
     <Screen
       title={t('sessionResult.title')}
+      scrollRef={scrollRef}
       footer={<Button label={t('common.backToToday')} onPress={navigation.popToTop} />}
     >
       {query.data ? renderResult(query.data) : <QueryFallback query={query} />}
