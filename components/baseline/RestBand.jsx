@@ -43,6 +43,7 @@ export default function RestBand({ timer, nextName }) {
 const useStyles = createThemedStyles((palette) => ({
   band: {
     flexWrap: 'wrap',
+    justifyContent: 'center',
     padding: 14,
     paddingLeft: 20,
     borderRadius: RADIUS.band,

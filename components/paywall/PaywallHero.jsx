@@ -31,6 +31,7 @@ export default function PaywallHero({ isExpired, hasTrainingData, hasNotice }) {
   const drawingWidth = Math.min(freeHeight * DRAWING_ASPECT_RATIO, DRAWING_WIDTH.max);
   const hasLargeDrawing = drawingWidth >= DRAWING_WIDTH.min;
   const isCollapsed = isCompact && hasNotice;
+  const headline = isExpired ? t('paywall.hero.expiredTitle') : t('paywall.hero.title');
   const benefits = isCollapsed ? [] : listBenefits({ hasTrainingData, isCompact });
 
   return (
@@ -44,18 +45,18 @@ export default function PaywallHero({ isExpired, hasTrainingData, hasNotice }) {
         </View>
       </View>
       <Row style={styles.header}>
-        <View style={styles.text}>
-          <AppText variant="overline" color="action">
-            {t('common.appName')}
-          </AppText>
+        <View style={styles.headings}>
           {!isCollapsed && (
-            <AppText variant={isCompact ? 'title' : 'display'} color="onBand" role="heading">
-              {isExpired ? t('paywall.hero.expiredTitle') : t('paywall.hero.title')}
+            <AppText variant="overline" color="action">
+              {t('common.appName')}
             </AppText>
           )}
+          <AppText variant={isCompact ? 'title' : 'display'} color="onBand" role="heading">
+            {isCollapsed ? t('common.appName') : headline}
+          </AppText>
         </View>
         {/* The fixed width keeps the title's line breaks, and so `freeHeight`, stable. */}
-        {isCompact && !isCollapsed && (
+        {isCompact && (
           <View style={styles.cornerDrawing}>
             {!hasLargeDrawing && <LineArt drawing="hangboard" width={DRAWING_WIDTH.corner} />}
           </View>
@@ -64,7 +65,11 @@ export default function PaywallHero({ isExpired, hasTrainingData, hasNotice }) {
       {benefits.map((benefit) => (
         <Row key={benefit} style={styles.benefit}>
           <Icon icon={faCheck} size={15} color="action" />
-          <AppText variant={isCompact ? 'caption' : 'body'} color="onBand" style={styles.text}>
+          <AppText
+            variant={isCompact ? 'caption' : 'body'}
+            color="onBand"
+            style={styles.benefitText}
+          >
             {benefit}
           </AppText>
         </Row>
@@ -87,7 +92,9 @@ const useStyles = createThemedStyles((palette) => ({
   freeSpace: { flexGrow: 1 },
   largeDrawing: { alignItems: 'center', justifyContent: 'center' },
   cornerDrawing: { width: DRAWING_WIDTH.corner },
-  header: { gap: 0, marginBottom: 2 },
+  // With large text the corner drawing wraps onto a line above the headings.
+  header: { flexWrap: 'wrap-reverse', gap: 0, marginBottom: 2 },
+  headings: { flexGrow: 1, flexShrink: 1 },
   benefit: { gap: SPACING.compact },
-  text: { flex: 1 },
+  benefitText: { flex: 1 },
 }));

@@ -30,8 +30,8 @@ export default function ReminderSheet({ reminderTime, TimePicker, isSaving, onSa
 
   return (
     <BottomSheet title={t('settings.checkInReminder.label')} onClose={onClose} footer={footer}>
-      <AppText color="textSecondary">{t('settings.checkInReminder.explanation')}</AppText>
       <TimePicker value={selectedTime} onChange={setSelectedTime} />
+      <AppText color="textSecondary">{t('settings.checkInReminder.explanation')}</AppText>
     </BottomSheet>
   );
 }

@@ -82,7 +82,7 @@ test('names the edge that the test will use', async () => {
   await pressControl('checkbox', '25 mm');
   await pressControl('checkbox', '20 mm');
 
-  expect(screen.getByText(/You will test on the 25 mm edge/)).toBeOnTheScreen();
+  expect(screen.getByText(/You will test on 25 mm/)).toBeOnTheScreen();
 });
 
 test('155 lb is still 155 lb after switching units ten times and saving', async () => {

@@ -66,7 +66,7 @@ describe('purchase', () => {
     ['cancelled', 'Purchase cancelled'],
     ['refused', 'That did not go through'],
     ['pending', 'Payment needs approval'],
-    ['unreachable', 'The store could not be reached'],
+    ['unreachable', 'Could not reach the store'],
   ])('stays on the Paywall and explains a %s result', async (rejectionCode, expectedText) => {
     await renderFreshInstall({ rejectionCode });
 
@@ -164,7 +164,7 @@ describe('restore', () => {
 
   test.each([
     [{ state: 'none' }, 'Nothing to restore'],
-    [{ state: 'offline' }, 'The store could not be reached'],
+    [{ state: 'offline' }, 'Could not reach the store'],
     [{ rejectionCode: 'cancelled' }, 'Restore cancelled'],
     [{ rejectionCode: 'refused' }, 'Restore did not finish'],
     [{ rejectionCode: 'pending' }, 'Payment not approved yet'],

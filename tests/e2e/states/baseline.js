@@ -68,7 +68,7 @@ async function openRetestPreview(page) {
 
 async function openOldestBaseline(page) {
   await pressButton(page, 'History');
-  await pressButton(page, /^Baseline test/);
+  await pressButton(page, /^Baseline test.*12\sDec/);
 }
 
 const ONBOARDING_STATES = [

@@ -63,7 +63,7 @@ export default [
     name: 'paywall-restore-offline',
     options: { ...FRESH_INSTALL, entitlement: 'offline' },
     prepareState: (page) => pressButton(page, 'Restore'),
-    expectedText: 'The store could not be reached',
+    expectedText: 'Could not reach the store',
   },
   {
     name: 'paywall-unreachable',
