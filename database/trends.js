@@ -26,6 +26,7 @@ export async function selectLatestProtocolId(connection) {
 
 /** Returns a protocol's ended sessions, oldest first, each with its day's `readiness` or null. */
 export function selectSessionSeries(connection, protocolId, { startDate, endDate }) {
+  // Without INDEXED BY, the planner reads all of the protocol's sessions for any range.
   return selectJson(
     connection,
     `SELECT json_group_array(json_object(
@@ -33,7 +34,7 @@ export function selectSessionSeries(connection, protocolId, { startDate, endDate
        'actualLoadKg', actualLoadKg, 'bodyWeightKg', bodyWeightKg, 'completedSets', completedSets,
        'missedHangs', missedHangs, 'paramsSnapshot', json(paramsSnapshot), 'readiness', readiness
      ) ORDER BY localDate, Session.id) AS json
-     FROM Session LEFT JOIN CheckIn ON CheckIn.date = localDate
+     FROM Session INDEXED BY Session_localDate LEFT JOIN CheckIn ON CheckIn.date = localDate
      WHERE localDate BETWEEN ? AND ? AND protocolId = ? AND status <> 'in_progress'`,
     [startDate, endDate, protocolId],
   );

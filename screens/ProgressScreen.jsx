@@ -4,9 +4,8 @@ import { SPACING } from '../assets/theme/tokens';
 import QueryFallback from '../components/ui/QueryFallback';
 import Screen from '../components/ui/Screen';
 import SegmentedControl from '../components/ui/SegmentedControl';
-import { combineQueries } from '../hooks/combineQueries';
 import { useScreenQuery } from '../hooks/useScreenQuery';
-import { loadProgressOverview, loadProtocolTrend, PROGRESS_RANGE_IDS } from '../services/progress';
+import { loadUpperCharts, PROGRESS_RANGE_IDS } from '../services/progress';
 import { t } from '../utils/i18n';
 import ProgressCards from './progress/ProgressCards';
 
@@ -14,9 +13,7 @@ import ProgressCards from './progress/ProgressCards';
 export default function ProgressScreen({ navigation }) {
   const [rangeId, setRangeId] = useState('threeMonths');
   const [protocolId, setProtocolId] = useState(null);
-  const overviewQuery = useScreenQuery(loadProgressOverview, { rangeId });
-  const trendQuery = useScreenQuery(loadProtocolTrend, { rangeId, protocolId });
-  const query = combineQueries([overviewQuery, trendQuery]);
+  const query = useScreenQuery(loadUpperCharts, { rangeId, protocolId });
 
   return (
     <Screen title={t('progress.title')} onBack={navigation.goBack} isScrollable={false}>
@@ -32,8 +29,8 @@ export default function ProgressScreen({ navigation }) {
       />
       {query.data ? (
         <ProgressCards
-          overview={overviewQuery.data}
-          trend={trendQuery.data}
+          overview={query.data.overview}
+          trend={query.data.trend}
           onSelectRange={setRangeId}
           onSelectProtocol={setProtocolId}
         />

@@ -73,6 +73,14 @@ export function loadProtocolTrend({ database, clock }, parameters) {
   });
 }
 
+/** Returns `{ overview, trend }` together, so that their charts draw in one render. */
+export async function loadUpperCharts(context, parameters) {
+  return {
+    overview: await loadProgressOverview(context, parameters),
+    trend: await loadProtocolTrend(context, parameters),
+  };
+}
+
 /**
  * Returns `{ monthStart, days, hasPreviousMonth, hasNextMonth }`. Each day is `{ date, status,
  * protocolId, hasCheckIn }`, with the protocol that was trained last on it, or else the planned one.

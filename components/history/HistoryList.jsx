@@ -6,6 +6,8 @@ import HistoryRow from './HistoryRow';
 
 // With this feature on, a record that is added at the top would stay scrolled out of view.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
+// By default FlashList fills the first screen two rows at a time, with a layout pass for each pair.
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
 
 function getItemKey({ entry }) {
   return `${entry.kind}-${entry.record.id}`;
@@ -38,6 +40,7 @@ export default function HistoryList({ entries, currentDate, units, footer, onOpe
       keyExtractor={getItemKey}
       getItemType={getItemType}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      overrideProps={FIRST_DRAW}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       ListFooterComponent={footer}
