@@ -1,6 +1,6 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../../assets/theme/tokens';
-import { usePalette } from '../../utils/theme';
+import { createThemedStyles } from '../../utils/theme';
 
 /** Joins a number to its unit with a no-break space, so that a line never ends between them. */
 function attachUnits(text) {
@@ -16,14 +16,20 @@ export default function AppText({
   children,
   ...textProps
 }) {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? MAX_FONT_SCALE.text}
-      style={[TEXT_STYLES[variant], { color: palette[color], textAlign: align }, style]}
+      style={[variantStyles[variant], colorStyles[color], align && { textAlign: align }, style]}
       {...textProps}
     >
       {typeof children === 'string' ? attachUnits(children) : children}
     </Text>
   );
 }
+
+const variantStyles = StyleSheet.create(TEXT_STYLES);
+
+const useColorStyles = createThemedStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([key, color]) => [key, { color }])),
+);
