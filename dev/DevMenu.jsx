@@ -17,6 +17,7 @@ const CLOCK_STEPS_DAYS = [-1, 1, 7, 30];
 const OPTION_VALUES = {
   entitlement: ENTITLEMENT_STATES,
   storeRejection: ['none', 'cancelled', 'refused', 'pending'],
+  offersRejection: ['none', 'unreachable', 'refused'],
   storeDelayMs: ['0', '600', '5000', '15000'],
   notifications: ['granted', 'denied'],
   databaseFault: DATABASE_FAULTS,

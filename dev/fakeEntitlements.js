@@ -23,10 +23,16 @@ function waitForDuration(durationMs) {
 
 /**
  * An in-memory `Entitlements`. `delayMs` delays `purchase` and `restore`, and a `rejectionCode` of
- * StoreError makes both reject.
+ * StoreError makes both reject. `offersRejectionCode` does the same for `getOffers`.
  */
 export function createFakeEntitlements({ clock, ...initialSettings }) {
-  const settings = { state: 'none', delayMs: 0, rejectionCode: null, ...initialSettings };
+  const settings = {
+    state: 'none',
+    delayMs: 0,
+    rejectionCode: null,
+    offersRejectionCode: null,
+    ...initialSettings,
+  };
   let productId = PRODUCT_IDS.yearly;
 
   function getEntitlement() {
@@ -60,6 +66,7 @@ export function createFakeEntitlements({ clock, ...initialSettings }) {
 
     async getOffers() {
       await simulateQuery();
+      if (settings.offersRejectionCode !== null) throw new StoreError(settings.offersRejectionCode);
       return isTrialAvailable() ? OFFERS : OFFERS.map((offer) => ({ ...offer, trialDays: null }));
     },
     async purchase(requestedProductId) {

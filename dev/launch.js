@@ -30,6 +30,7 @@ const DEFAULT_OPTIONS = {
   entitlement: null,
   storeDelayMs: '600',
   storeRejection: 'none',
+  offersRejection: 'none',
   notifications: 'granted',
   databaseFault: 'none',
   renderFault: 'none',
@@ -88,6 +89,7 @@ export async function prepareLaunch(options) {
       state: options.entitlement ?? (cache?.active ? 'active' : 'none'),
       delayMs: Number(options.storeDelayMs),
       rejectionCode: options.storeRejection === 'none' ? null : options.storeRejection,
+      offersRejectionCode: options.offersRejection === 'none' ? null : options.offersRejection,
     }),
   };
 }

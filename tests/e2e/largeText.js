@@ -1,34 +1,32 @@
-import { FONT_FAMILY, MAX_FONT_SCALE, TEXT_STYLES } from '../../assets/theme/tokens';
+const FONT_SCALE = 2;
 
-const DISPLAY_SCALES_BY_FONT_SIZE = Object.fromEntries(
-  Object.entries(TEXT_STYLES).map(([variant, { fontSize }]) => [fontSize, MAX_FONT_SCALE[variant]]),
-);
-
-/** Runs in the page. A browser has no font scale, so this applies the limits that AppText sets. */
-function enlargeText({ displayFamily, displayScales, textScale }) {
-  const measurements = [...document.querySelectorAll('#root [dir], [aria-modal] [dir]')].map(
-    (element) => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      return {
-        element,
-        fontFamily,
-        fontSize: parseFloat(fontSize),
-        lineHeight: parseFloat(lineHeight),
-      };
-    },
-  );
-  for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
-    const scale = fontFamily.includes(displayFamily) ? (displayScales[fontSize] ?? 1) : textScale;
-    element.style.fontSize = `${fontSize * scale}px`;
-    element.style.lineHeight = `${lineHeight * scale}px`;
+/** Runs in the page. A browser has no font scale, so this scales each Text as a phone would. */
+function enlargeText(fontScale) {
+  // react-native-web drops the scaling props, so they are read from the element's React fibers.
+  function getScale(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return Math.min(maxFontSizeMultiplier, fontScale);
+    }
+    return fontScale;
   }
+
+  const elements = [...document.querySelectorAll('[dir="auto"]:not([data-enlarged])')];
+  const sizes = elements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+  });
+  elements.forEach((element, index) => {
+    const scale = getScale(element);
+    element.style.fontSize = `${sizes[index].fontSize * scale}px`;
+    element.style.lineHeight = `${sizes[index].lineHeight * scale}px`;
+    element.dataset.enlarged = 'true';
+  });
 }
 
-/** Simulates font scale 2 on the text that is on the page now. */
+/** Simulates font scale 2 on the text that is on the page now and is not yet enlarged. */
 export function enlargePageText(page) {
-  return page.evaluate(enlargeText, {
-    displayFamily: FONT_FAMILY.display,
-    displayScales: DISPLAY_SCALES_BY_FONT_SIZE,
-    textScale: MAX_FONT_SCALE.text,
-  });
+  return page.evaluate(enlargeText, FONT_SCALE);
 }

@@ -24,6 +24,16 @@ export default [
     expectedText: 'Connect once to verify your subscription.',
   },
   {
+    name: 'paywall-prices-failed',
+    options: { ...FRESH_INSTALL, offersRejection: 'unreachable' },
+    expectedText: 'Prices did not load',
+  },
+  {
+    name: 'paywall-restricted',
+    options: { ...FRESH_INSTALL, offersRejection: 'refused' },
+    expectedText: 'Purchases are not available',
+  },
+  {
     name: 'paywall-buying',
     options: { ...FRESH_INSTALL, storeDelayMs: 600_000 },
     prepareState: startTrial,
