@@ -33,7 +33,7 @@ export function shiftContext(context, dayOffset) {
 }
 
 /** Rotates the default week so that `protocolId` falls on `date`. */
-export function createScheduleWithProtocolOn(protocolId, date) {
+function createScheduleWithProtocolOn(protocolId, date) {
   const rotation = DEFAULT_WEEKLY_SCHEDULE.indexOf(protocolId) - getWeekday(date) + DAYS_PER_WEEK;
   return DEFAULT_WEEKLY_SCHEDULE.map(
     (_, weekday) => DEFAULT_WEEKLY_SCHEDULE[(weekday + rotation) % DAYS_PER_WEEK],
