@@ -4,7 +4,7 @@ import { useIsNarrowScreen, usePalette } from '../../utils/theme';
 import AppText from './AppText';
 import LineArt from './LineArt';
 
-const DRAWING_WIDTH = { narrow: 60, regular: 88 };
+const DRAWING_WIDTH = { narrow: 52, regular: 88 };
 
 /** A flat colour area with a heading and a LineArt `drawing` beside it. Children use `onBand`. */
 export default function Band({

@@ -20,7 +20,13 @@ export default function ScreenHeader({ title, detail, onBack }) {
             <Icon icon={faArrowLeft} size={21} color="onBand" />
           </Touchable>
         )}
-        <AppText variant="heading" color="onBand" role="heading" style={styles.title}>
+        <AppText
+          variant="heading"
+          color="onBand"
+          role="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {detail && (
