@@ -19,7 +19,9 @@ async function openTimer(page, { scenario = 'training-day', buttonName = 'Start'
 /** Runs in the page. Returns the visible texts that leave the viewport or overlap another. */
 function listClippedTexts() {
   const texts = [...document.querySelectorAll('#root [dir]')]
-    .filter((element) => element.checkVisibility({ opacityProperty: true }))
+    .filter((element) =>
+      element.checkVisibility({ opacityProperty: true, visibilityProperty: true }),
+    )
     .map((element) => ({ element, box: element.getBoundingClientRect() }));
   const isOverlapping = (first, second) =>
     Math.min(first.right, second.right) - Math.max(first.left, second.left) > 1 &&
