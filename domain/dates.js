@@ -3,6 +3,7 @@
 
 export const MS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
+const MIN_DAYS_PER_MONTH = 28;
 
 export const DAYS_PER_WEEK = 7;
 
@@ -14,6 +15,11 @@ function getEpochDay(localDate) {
 }
 
 export function addDays(localDate, dayCount) {
+  // A streak steps through thousands of days, and a step within one month needs no Date.
+  const dayOfMonth = Number(localDate.slice(-2)) + dayCount;
+  if (dayOfMonth >= 1 && dayOfMonth <= MIN_DAYS_PER_MONTH) {
+    return localDate.slice(0, -2) + String(dayOfMonth).padStart(2, '0');
+  }
   return new Date((getEpochDay(localDate) + dayCount) * MS_PER_DAY).toISOString().slice(0, 10);
 }
 

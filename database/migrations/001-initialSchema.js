@@ -103,6 +103,7 @@ CREATE TABLE CheckIn (
   energy INTEGER NOT NULL CHECK (energy BETWEEN 1 AND 5),
   readiness INTEGER NOT NULL CHECK (readiness BETWEEN 0 AND 100)
 ) STRICT;
+CREATE INDEX CheckIn_lowReadiness ON CheckIn (date, readiness) WHERE readiness < 40;
 
 CREATE TABLE Tweak (
   id INTEGER PRIMARY KEY,
